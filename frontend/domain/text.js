@@ -1,0 +1,26 @@
+const COMBINING_ACCENTS = /[\u0300-\u036f]/g;
+
+/** Unicode case folding. The uppercase step maps "ß" to "ss"; final sigma is position-dependent. */
+export function foldCase(text) {
+  return text.normalize('NFKC').toLowerCase().toUpperCase().toLowerCase().replaceAll('ς', 'σ');
+}
+
+/** Applied to both stored text and queries, because SQLite folds ASCII only. */
+export function normalizeForSearch(text) {
+  return foldCase(text)
+    .normalize('NFD')
+    .replace(COMBINING_ACCENTS, '')
+    .normalize('NFC')
+    .replace(/[‘’]/g, "'")
+    .replace(/[“”]/g, '"');
+}
+
+/** Counts code points, as SQLite's length() does, so that an emoji is not two characters. */
+export function countCharacters(text) {
+  const surrogatePairCount = text.match(/[\ud800-\udbff][\udc00-\udfff]/g)?.length ?? 0;
+  return text.length - surrogatePairCount;
+}
+
+export function formatCount(count, singular, plural = `${singular}s`) {
+  return `${count.toLocaleString()} ${count === 1 ? singular : plural}`;
+}
