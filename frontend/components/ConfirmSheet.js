@@ -1,0 +1,32 @@
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { ErrorText } from './ErrorText';
+import { useAction } from './hooks/useAction';
+import { Sheet } from './Sheet';
+
+/** Confirms a destructive action. If onConfirm rejects, the sheet stays open and shows why. */
+export function ConfirmSheet({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel = 'Cancel',
+  onConfirm,
+  onClose,
+}) {
+  const confirmAction = useAction(onConfirm);
+  return (
+    <Sheet title={title} onClose={onClose}>
+      <AppText color="textMuted" align="center">
+        {message}
+      </AppText>
+      <ErrorText message={confirmAction.errorMessage} />
+      <Button
+        label={confirmLabel}
+        variant="danger"
+        isBusy={confirmAction.isRunning}
+        onPress={() => confirmAction.run()}
+      />
+      <Button label={cancelLabel} variant="link" onPress={onClose} />
+    </Sheet>
+  );
+}

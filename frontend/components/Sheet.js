@@ -1,0 +1,58 @@
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useColors } from '../styles/theme';
+import { PALETTE, SPACING } from '../styles/tokens';
+import { AppText } from './AppText';
+import { useReducedMotion } from './hooks/useReducedMotion';
+
+/**
+ * A bottom sheet, shown while it is mounted. Android Back and a tap outside call onClose.
+ * overlay is drawn over the whole window. Show one sheet at a time: iOS presents only one.
+ */
+export function Sheet({ title, onClose, overlay, children }) {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType={isMotionReduced ? 'none' : 'fade'}
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+        <Pressable
+          role="button"
+          aria-label="Dismiss"
+          onPress={onClose}
+          style={[styles.dismissArea, { minHeight: insets.top + SPACING.screen }]}
+        />
+        <View style={[styles.sheet, { backgroundColor: colors.background }]}>
+          <ScrollView
+            bounces={false}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[
+              styles.content,
+              { paddingBottom: insets.bottom + SPACING.screen },
+            ]}
+          >
+            <AppText variant="title" role="heading" align="center">
+              {title}
+            </AppText>
+            {children}
+          </ScrollView>
+        </View>
+        {overlay}
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, backgroundColor: PALETTE.scrim },
+  dismissArea: { flexGrow: 1 },
+  sheet: { flexShrink: 1, borderTopLeftRadius: 28, borderTopRightRadius: 28, overflow: 'hidden' },
+  content: { gap: SPACING.gap, paddingHorizontal: SPACING.screen, paddingTop: 28 },
+});

@@ -1,0 +1,33 @@
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast from 'react-native-toast-message';
+import { useColors } from '../styles/theme';
+import { CARD_RADIUS, SPACING } from '../styles/tokens';
+import { AppText } from './AppText';
+
+export function showToast(message) {
+  Toast.show({ type: 'message', text1: message });
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+function ToastMessage({ message }) {
+  const colors = useColors();
+  return (
+    <View style={[styles.toast, { backgroundColor: colors.text }]}>
+      <AppText variant="captionStrong" color="background" align="center">
+        {message}
+      </AppText>
+    </View>
+  );
+}
+
+const TOAST_TYPES = { message: ({ text1 }) => <ToastMessage message={text1} /> };
+
+export function ToastHost() {
+  const insets = useSafeAreaInsets();
+  return <Toast config={TOAST_TYPES} topOffset={insets.top + SPACING.gap} />;
+}
+
+const styles = StyleSheet.create({
+  toast: { marginHorizontal: SPACING.screen, padding: SPACING.card, borderRadius: CARD_RADIUS },
+});
