@@ -1,0 +1,5 @@
+import { createStore } from 'zustand';
+
+export function createInsightsStore() {
+  return createStore(() => ({}));
+}
