@@ -1,3 +1,6 @@
-export function createPreviewReminders() {
-  return {};
+import { createFakeReminders } from '../../test/fakes/reminders';
+
+/** "?notifications=denied" refuses the permission. */
+export function createPreviewReminders(options) {
+  return createFakeReminders({ isPermitted: options.get('notifications') !== 'denied' });
 }
