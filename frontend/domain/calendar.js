@@ -1,0 +1,45 @@
+/** Week and month arithmetic. A month is "YYYY-MM"; firstWeekday is numbered as in getWeekday. */
+import { addDays, getDayNumber, getWeekday, listDatesEndingOn } from './localDay';
+
+export const DAYS_PER_WEEK = 7;
+
+export function getStartOfWeek(localDate, firstWeekday) {
+  const dayIndex = (getWeekday(localDate) - firstWeekday + DAYS_PER_WEEK) % DAYS_PER_WEEK;
+  return addDays(localDate, -dayIndex);
+}
+
+export function listWeekDates(localDate, firstWeekday) {
+  const endDate = addDays(getStartOfWeek(localDate, firstWeekday), DAYS_PER_WEEK - 1);
+  return listDatesEndingOn(endDate, DAYS_PER_WEEK);
+}
+
+export function getMonth(localDate) {
+  return localDate.slice(0, 7);
+}
+
+export function addMonths(month, monthCount) {
+  const [year, monthNumber] = month.split('-').map(Number);
+  return getMonth(new Date(Date.UTC(year, monthNumber - 1 + monthCount)).toISOString());
+}
+
+/** Both dates are inclusive. */
+export function getMonthBounds(month) {
+  return { startDate: `${month}-01`, endDate: addDays(`${addMonths(month, 1)}-01`, -1) };
+}
+
+/** Lists the whole weeks that cover the month, each as seven dates. */
+export function listMonthWeeks(month, firstWeekday) {
+  const { startDate, endDate } = getMonthBounds(month);
+  return listWeekStarts(startDate, endDate, firstWeekday).map((weekStartDate) =>
+    listWeekDates(weekStartDate, firstWeekday),
+  );
+}
+
+/** Lists the first date of every week that overlaps startDate to endDate. */
+export function listWeekStarts(startDate, endDate, firstWeekday) {
+  const firstDate = getStartOfWeek(startDate, firstWeekday);
+  const dayCount = getDayNumber(endDate) - getDayNumber(firstDate) + 1;
+  return Array.from({ length: Math.ceil(dayCount / DAYS_PER_WEEK) }, (_, weekIndex) =>
+    addDays(firstDate, weekIndex * DAYS_PER_WEEK),
+  );
+}
