@@ -30,11 +30,15 @@ async function completeOnboarding(page, focusLabel = 'Stress relief') {
   await expect(getControl(page, 'Reset')).toBeVisible();
 }
 
-async function saveScreenshot(page, fileName) {
-  // Layout-dependent components render a second time after they are measured.
-  await page.evaluate(async () => {
+/** Layout-dependent components render a second time after they are measured. */
+function waitForLayout(page) {
+  return page.evaluate(async () => {
     for (let frame = 0; frame < 8; frame += 1) await new Promise(requestAnimationFrame);
   });
+}
+
+async function saveScreenshot(page, fileName) {
+  await waitForLayout(page);
   await page.screenshot({ path: `screenshots/${fileName}.png` });
 }
 
@@ -50,6 +54,8 @@ async function listSeriousViolations(page) {
  * violation in either theme. isDense adds -small.png at 320×568.
  */
 async function checkScreen(page, name, { isDense = false } = {}) {
+  // Chromium drops the theme's change event if a render reads the media query before it fires.
+  await waitForLayout(page);
   for (const colorScheme of ['dark', 'light']) {
     await page.emulateMedia({ colorScheme });
     await saveScreenshot(page, `${name}-${colorScheme}`);
