@@ -11,11 +11,13 @@ export async function replaceEntryTags(connection, linkTable, entries) {
     `DELETE FROM ${linkTable} WHERE entry_id IN (SELECT value FROM json_each(?))`,
     [JSON.stringify(entries.map((entry) => entry.id))],
   );
-  const links = entries.flatMap((entry) => entry.tagIds.map((tagId) => [entry.id, tagId]));
+  const links = entries.flatMap((entry) =>
+    entry.tagIds.map((tagId) => [entry.id, tagId, entry.localDate, entry.createdAt]),
+  );
   if (links.length === 0) return;
   await connection.runAsync(
-    `INSERT OR IGNORE INTO ${linkTable} (entry_id, tag_id)
-     SELECT link.value ->> 0, tags.id
+    `INSERT OR IGNORE INTO ${linkTable} (entry_id, tag_id, entry_date, entry_instant)
+     SELECT link.value ->> 0, tags.id, link.value ->> 2, link.value ->> 3
      FROM json_each(?) AS link CROSS JOIN tags ON tags.id = link.value ->> 1`,
     [JSON.stringify(links)],
   );

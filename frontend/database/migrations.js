@@ -67,12 +67,15 @@ export const MIGRATIONS = [
   CREATE INDEX mood_entries_with_gratitude ON mood_entries (created_at) WHERE gratitude <> '[]';
   CREATE INDEX mood_entries_by_import_key ON mood_entries (import_key) WHERE import_key IS NOT NULL;
 
+  -- entry_date and entry_instant copy local_date and created_at, to page a tag's entries by index.
   CREATE TABLE mood_entry_tags (
     entry_id TEXT NOT NULL REFERENCES mood_entries (id) ON DELETE CASCADE,
     tag_id TEXT NOT NULL REFERENCES tags (id) ON DELETE CASCADE,
+    entry_date TEXT NOT NULL,
+    entry_instant INTEGER NOT NULL,
     PRIMARY KEY (entry_id, tag_id)
   ) STRICT, WITHOUT ROWID;
-  CREATE INDEX mood_entry_tags_by_tag ON mood_entry_tags (tag_id);
+  CREATE INDEX mood_entry_tags_by_tag ON mood_entry_tags (tag_id, entry_date, entry_instant);
 
   -- Deleted mood entries whose Apple Health samples may still exist.
   CREATE TABLE health_deletions (mood_entry_id TEXT PRIMARY KEY) STRICT, WITHOUT ROWID;
@@ -94,9 +97,11 @@ export const MIGRATIONS = [
   CREATE TABLE journal_entry_tags (
     entry_id TEXT NOT NULL REFERENCES journal_entries (id) ON DELETE CASCADE,
     tag_id TEXT NOT NULL REFERENCES tags (id) ON DELETE CASCADE,
+    entry_date TEXT NOT NULL,
+    entry_instant INTEGER NOT NULL,
     PRIMARY KEY (entry_id, tag_id)
   ) STRICT, WITHOUT ROWID;
-  CREATE INDEX journal_entry_tags_by_tag ON journal_entry_tags (tag_id);
+  CREATE INDEX journal_entry_tags_by_tag ON journal_entry_tags (tag_id, entry_date, entry_instant);
 
   -- Unsaved form input as JSON.
   CREATE TABLE drafts (id TEXT PRIMARY KEY, content TEXT NOT NULL) STRICT;
