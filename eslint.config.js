@@ -45,6 +45,8 @@ module.exports = defineConfig([
   {
     rules: {
       'import/no-restricted-paths': ['error', { basePath: __dirname, zones: IMPORT_ZONES }],
+      // Flags the documented usage of axios, fast-check and Papa Parse.
+      'import/no-named-as-default-member': 'off',
       'import/order': [
         'error',
         {
