@@ -1,3 +1,5 @@
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../styles/tokens';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { ErrorText } from './ErrorText';
@@ -10,6 +12,7 @@ export function ConfirmSheet({
   message,
   confirmLabel,
   cancelLabel = 'Cancel',
+  isCancelFirst = false,
   onConfirm,
   onClose,
 }) {
@@ -20,13 +23,20 @@ export function ConfirmSheet({
         {message}
       </AppText>
       <ErrorText message={confirmAction.errorMessage} />
-      <Button
-        label={confirmLabel}
-        variant="danger"
-        isBusy={confirmAction.isRunning}
-        onPress={() => confirmAction.run()}
-      />
-      <Button label={cancelLabel} variant="link" onPress={onClose} />
+      <View style={[styles.buttons, isCancelFirst && styles.reversed]}>
+        <Button
+          label={confirmLabel}
+          variant="danger"
+          isBusy={confirmAction.isRunning}
+          onPress={() => confirmAction.run()}
+        />
+        <Button label={cancelLabel} variant="secondary" onPress={onClose} />
+      </View>
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  buttons: { gap: SPACING.gap, marginTop: 8 },
+  reversed: { flexDirection: 'column-reverse' },
+});

@@ -1,7 +1,9 @@
+import { useContext } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useColors } from '../styles/theme';
 import { PALETTE, SPACING } from '../styles/tokens';
+import { AppCoveredContext } from './AppCoveredContext';
 import { AppText } from './AppText';
 import { useReducedMotion } from './hooks/useReducedMotion';
 
@@ -13,6 +15,9 @@ export function Sheet({ title, onClose, overlay, children }) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
+  const isAppCovered = useContext(AppCoveredContext);
+
+  if (isAppCovered) return null;
   return (
     <Modal
       transparent

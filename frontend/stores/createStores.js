@@ -12,6 +12,7 @@ import { createInsightsStore } from './insightsStore';
 import { createJournalEditorStore } from './journalEditorStore';
 import { createJournalStore } from './journalStore';
 import { createLifecycleStore } from './lifecycleStore';
+import { createLinkStore } from './linkStore';
 import { createLockStore } from './lockStore';
 import { createMoodStore } from './moodStore';
 import { createPlayerStore } from './playerStore';
@@ -37,6 +38,7 @@ const STORE_FACTORIES = {
   health: createHealthStore,
   reminder: createReminderStore,
   widget: createWidgetStore,
+  link: createLinkStore,
   export: createExportStore,
   backup: createBackupStore,
   daylio: createDaylioStore,

@@ -1,3 +1,17 @@
 export function createFakeAuthentication() {
-  return {};
+  const fake = {
+    isDeviceLockSet: true,
+    shouldSucceed: true,
+    promptCount: 0,
+    isAppSwitcherHidden: false,
+    hasDeviceLock: async () => fake.isDeviceLockSet,
+    async authenticateUser() {
+      fake.promptCount += 1;
+      return fake.shouldSucceed;
+    },
+    async setAppSwitcherHidden(isHidden) {
+      fake.isAppSwitcherHidden = isHidden;
+    },
+  };
+  return fake;
 }
