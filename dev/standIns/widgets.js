@@ -1,3 +1,1 @@
-export function createPreviewWidgets() {
-  return {};
-}
+export { createFakeWidgets as createPreviewWidgets } from '../../test/fakes/widgets';

@@ -1,3 +1,9 @@
 export function createFakeWidgets() {
-  return {};
+  const widgets = {
+    snapshot: null,
+    async writeSnapshot(snapshot) {
+      widgets.snapshot = snapshot;
+    },
+  };
+  return widgets;
 }
