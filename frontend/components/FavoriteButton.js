@@ -1,0 +1,31 @@
+import { describeError } from '../domain/errors';
+import { useFavoriteStore } from '../stores/favoriteStore';
+import { PALETTE } from '../styles/tokens';
+import { IconButton } from './IconButton';
+import { showToast } from './ToastHost';
+
+/** The heart of a session or prompt. The screen that shows it loads the favorites. */
+export function FavoriteButton({
+  targetType,
+  targetId,
+  targetName,
+  color = 'textMuted',
+  selectedColor = PALETTE.heart,
+}) {
+  const isFavorite = useFavoriteStore(
+    (state) => state.favoriteIds?.[targetType].has(targetId) ?? false,
+  );
+  const toggleFavorite = useFavoriteStore((state) => state.toggleFavorite);
+  return (
+    <IconButton
+      role="checkbox"
+      label={`Favorite ${targetName}`}
+      aria-checked={isFavorite}
+      icon={isFavorite ? 'heart' : 'heart-outline'}
+      color={isFavorite ? selectedColor : color}
+      onPress={() =>
+        toggleFavorite(targetType, targetId).catch((error) => showToast(describeError(error)))
+      }
+    />
+  );
+}

@@ -1,0 +1,80 @@
+import { useNavigation } from '@react-navigation/native';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { Confetti } from '../../components/Confetti';
+import { ErrorText } from '../../components/ErrorText';
+import { useAction } from '../../components/hooks/useAction';
+import { NewBadges } from '../../components/NewBadges';
+import { Sheet } from '../../components/Sheet';
+import { StatTile, StatTileRow } from '../../components/StatTile';
+import { findSession } from '../../content/catalog';
+import { describeError } from '../../domain/errors';
+import { computeMindfulMinutes, isCountedSession } from '../../domain/practice';
+import { usePlayerStore } from '../../stores/playerStore';
+import { PALETTE } from '../../styles/tokens';
+
+function Message({ children }) {
+  return (
+    <AppText color="textMuted" align="center">
+      {children}
+    </AppText>
+  );
+}
+
+function SaveFailure({ error }) {
+  const retryAction = useAction(usePlayerStore((state) => state.retrySave));
+  return (
+    <>
+      <ErrorText message={describeError(error)} />
+      <Button label="Try again" isBusy={retryAction.isRunning} onPress={() => retryAction.run()} />
+    </>
+  );
+}
+
+function SessionSummary({ completion: { sessionLog, streak, newBadgeCodes } }) {
+  const navigation = useNavigation();
+  const minutes = computeMindfulMinutes(sessionLog.listenedSec);
+  return (
+    <>
+      <Message>Take a moment to notice how you feel.</Message>
+      <StatTileRow>
+        <StatTile
+          icon="timer-sand"
+          value={minutes}
+          caption={minutes === 1 ? 'mindful minute' : 'mindful minutes'}
+        />
+        <StatTile icon="fire" iconColor={PALETTE.flame} value={streak} caption="day streak" />
+      </StatTileRow>
+      <NewBadges codes={newBadgeCodes} />
+      <Button label="Log mood" onPress={() => navigation.replace('MoodEntry', {})} />
+    </>
+  );
+}
+
+export function CompletionSheet({ completion }) {
+  const navigation = useNavigation();
+  const { sessionLog, newBadgeCodes, error } = completion;
+  const isSleepSession = findSession(sessionLog.sessionId).focus === 'sleep';
+  const closeSheet = () => navigation.goBack();
+
+  let title = isSleepSession ? 'Rest well' : 'Nicely done';
+  let content = <SessionSummary completion={completion} />;
+  if (error) {
+    title = 'We couldn’t save this session yet';
+    content = <SaveFailure error={error} />;
+  } else if (!isCountedSession(sessionLog.listenedSec)) {
+    title = 'That was a short one';
+    content = <Message>Sessions count after a minute of listening. Come back any time.</Message>;
+  }
+
+  return (
+    <Sheet
+      title={title}
+      onClose={closeSheet}
+      overlay={newBadgeCodes.length > 0 && !isSleepSession && <Confetti />}
+    >
+      {content}
+      <Button label={error ? 'Close' : 'Done'} variant="link" onPress={closeSheet} />
+    </Sheet>
+  );
+}
