@@ -43,3 +43,16 @@ export function listWeekStarts(startDate, endDate, firstWeekday) {
     addDays(firstDate, weekIndex * DAYS_PER_WEEK),
   );
 }
+
+/**
+ * Lists each year from firstMonth to lastMonth, newest first, with the month that a jump from
+ * month leads to: the same month of that year, or the nearest one within the bounds.
+ */
+export function listYearJumps(month, firstMonth, lastMonth) {
+  const [firstYear, lastYear] = [firstMonth, lastMonth].map((bound) => Number(bound.slice(0, 4)));
+  return Array.from({ length: lastYear - firstYear + 1 }, (_, index) => {
+    const year = lastYear - index;
+    const [, boundedMonth] = [firstMonth, `${year}${month.slice(4)}`, lastMonth].sort();
+    return { year, month: boundedMonth };
+  });
+}

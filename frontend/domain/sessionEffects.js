@@ -14,6 +14,8 @@ import { HOUR_MS, MINUTE_MS } from './localDay';
 export const MOOD_BEFORE_WINDOW_MS = 3 * HOUR_MS;
 export const MOOD_AFTER_WINDOW_MS = 30 * MINUTE_MS;
 export const MIN_PAIR_COUNT = 3;
+/** A smaller average change, on the scale of 1 to 5, counts as no change. */
+export const MIN_CLEAR_MOOD_CHANGE = 0.25;
 /** Only this many of the latest logs are summarized, which bounds the cost on every launch. */
 export const SUMMARIZED_LOG_LIMIT = 200;
 

@@ -14,3 +14,17 @@ export function groupItems(items, getKey) {
   }
   return groups;
 }
+
+/**
+ * Centered moving average of values, in which null is a gap. A position stays null unless there is
+ * a value at it, or within radius on both of its sides.
+ */
+export function computeMovingAverage(values, radius) {
+  const listValues = (start, end) =>
+    values.slice(Math.max(0, start), end).filter((value) => value !== null);
+  return values.map((_, index) => {
+    const [start, end] = [index - radius, index + radius + 1];
+    const isEnclosed = listValues(start, index + 1).length > 0 && listValues(index, end).length > 0;
+    return isEnclosed ? computeMean(listValues(start, end)) : null;
+  });
+}

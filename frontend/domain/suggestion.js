@@ -3,11 +3,10 @@
  * candidate, a reason. The highest total wins and is explained by its heaviest reason.
  */
 import { getDayNumber, getDayPeriod, HOUR_MS } from './localDay';
-import { MIN_PAIR_COUNT } from './sessionEffects';
+import { MIN_CLEAR_MOOD_CHANGE, MIN_PAIR_COUNT } from './sessionEffects';
 
 /** An older mood no longer says how the user feels. */
 export const LATEST_MOOD_WINDOW_MS = 6 * HOUR_MS;
-const MIN_CLEAR_MOOD_CHANGE = 0.25;
 const MIN_EXPERIENCED_PLAY_COUNT = 10;
 
 const WEIGHTS = {

@@ -13,6 +13,7 @@ import { listTags } from '../database/tagRepository';
 import { BADGES } from '../domain/badges';
 import { getMonth, getMonthBounds } from '../domain/calendar';
 import { computeInsights, createRange } from '../domain/insights';
+import { createMoment } from '../domain/localDay';
 import { rankSessionEffects } from '../domain/sessionEffects';
 import { createStoreHook } from './context';
 import { loadBadgeProgress } from './progress';
@@ -53,15 +54,22 @@ async function loadCalendar(connection, month) {
   };
 }
 
-/** Every badge, with unlockedAt (null while locked) and its progress toward target. */
-async function loadBadges(connection, todayDate) {
+/** Every badge, with unlockedDate (null while locked) and its progress toward target. */
+async function loadBadges(connection, { localDate, timeZone }) {
   const unlockedBadges = await listBadges(connection);
   const hasLockedBadge = unlockedBadges.length < BADGES.length;
-  const progress = hasLockedBadge ? await loadBadgeProgress(connection, todayDate) : null;
+  const progress = hasLockedBadge ? await loadBadgeProgress(connection, localDate) : null;
   return BADGES.map((badge) => {
-    const unlockedAt = unlockedBadges.find(({ code }) => code === badge.code)?.unlockedAt ?? null;
-    const value = unlockedAt === null ? progress[badge.metric] : badge.target;
-    return { ...badge, unlockedAt, progress: Math.min(value, badge.target) };
+    const unlockedBadge = unlockedBadges.find(({ code }) => code === badge.code);
+    if (!unlockedBadge) {
+      return {
+        ...badge,
+        unlockedDate: null,
+        progress: Math.min(progress[badge.metric], badge.target),
+      };
+    }
+    const unlockedDate = createMoment(unlockedBadge.unlockedAt, timeZone).localDate;
+    return { ...badge, unlockedDate, progress: badge.target };
   });
 }
 
@@ -75,24 +83,21 @@ export function createInsightsStore({ database, services, events }) {
     }
   }
 
-  function createCurrentRange(dayCount) {
-    const { firstWeekday } = services.locale.getPreferences();
-    return createRange(services.clock.getMoment().localDate, dayCount, firstWeekday);
-  }
-
   const store = createStore((set, get) => ({
     ...INITIAL_STATE,
 
     /** Loads everything on the Insights screen. A failure is stored in error. */
     loadInsights(dayCount = get().dayCount) {
       set({ dayCount });
-      const range = createCurrentRange(dayCount);
-      const month = get().selectedMonth ?? getMonth(range.endDate);
+      const moment = services.clock.getMoment();
+      const { firstWeekday } = services.locale.getPreferences();
+      const range = createRange(moment.localDate, dayCount, firstWeekday);
+      const month = get().selectedMonth ?? getMonth(moment.localDate);
       return loadState(async (connection) => ({
         insights: await loadRangeInsights(connection, range),
         sessionEffects: rankSessionEffects(await listSessionSummaries(connection), findSession),
         calendar: await loadCalendar(connection, month),
-        badges: await loadBadges(connection, range.endDate),
+        badges: await loadBadges(connection, moment),
       }));
     },
 
