@@ -1,5 +1,6 @@
 import { registerRootComponent } from 'expo';
 import { randomUUID } from 'expo-crypto';
+import { enableScreens } from 'react-native-screens';
 import { App } from '../frontend/App';
 import { createAppState } from '../frontend/device/appState';
 import { createHaptics } from '../frontend/device/haptics';
@@ -42,4 +43,6 @@ const services = {
   widgets: createPreviewWidgets(options),
 };
 
+// Detaches inactive screens, as on a phone. In a browser they would stay focusable.
+enableScreens();
 registerRootComponent(() => <App services={services} />);

@@ -10,10 +10,12 @@ import { HealthSyncRow } from '../../components/HealthSyncRow';
 import { useAction } from '../../components/hooks/useAction';
 import { LandscapeHeader } from '../../components/LandscapeHeader';
 import { LandscapeScrollView } from '../../components/LandscapeScrollView';
+import { useServices } from '../../stores/context';
 import { useSettingsStore } from '../../stores/settingsStore';
 import { PALETTE, SPACING } from '../../styles/tokens';
 
 export function OnboardingScreen({ navigation }) {
+  const { healthSink } = useServices();
   const insets = useSafeAreaInsets();
   const updateSettings = useSettingsStore((state) => state.updateSettings);
   const [focus, setFocus] = useState(null);
@@ -38,9 +40,11 @@ export function OnboardingScreen({ navigation }) {
             What would help most?
           </AppText>
           <FocusPicker value={focus} onChange={setFocus} />
-          <Card style={styles.healthCard}>
-            <HealthSyncRow />
-          </Card>
+          {healthSink.isAvailable() && (
+            <Card style={styles.healthCard}>
+              <HealthSyncRow />
+            </Card>
+          )}
           <Button
             label="Restore from a backup"
             variant="link"
