@@ -1,0 +1,46 @@
+// Usage: npm run render:audio -- [--force | --phonemes] [id ...]
+import { fileURLToPath } from 'node:url';
+import { parseArgs } from 'node:util';
+import { resolvePaths } from './paths.mjs';
+import { findStaleTracks, renderTracks, selectTracks } from './renderCatalog.mjs';
+import { findUncertainWords } from './speech/syntheticVoice.mjs';
+
+const paths = resolvePaths(fileURLToPath(new URL('../..', import.meta.url)));
+
+async function printUncertainWords(tracks) {
+  for (const { session, sentences, pronunciations } of tracks) {
+    const texts = sentences.map((sentence) => sentence.text);
+    const options = { pronunciations, cacheDirectory: paths.cacheDirectory };
+    for (const { word, entryCount, phones, text } of await findUncertainWords(texts, options)) {
+      const reason = entryCount === 0 ? 'guessed' : 'homograph';
+      console.log([session.id, reason, word, phones, text].join('\t'));
+    }
+  }
+}
+
+function printResult({ id, pauseScale, error }) {
+  if (error) {
+    console.error(`${id}: ${error.message}`);
+    process.exitCode = 1;
+  } else {
+    console.log(`${id}: rendered${pauseScale ? `, pause scale ${pauseScale.toFixed(2)}` : ''}`);
+  }
+}
+
+try {
+  const { values: flags, positionals: ids } = parseArgs({
+    options: { force: { type: 'boolean' }, phonemes: { type: 'boolean' } },
+    allowPositionals: true,
+  });
+  const tracks = selectTracks(paths, ids);
+  if (flags.phonemes) {
+    await printUncertainWords(tracks);
+  } else {
+    const tracksToRender = flags.force ? tracks : findStaleTracks(paths, tracks);
+    console.log(`Rendering ${tracksToRender.length} of ${tracks.length} tracks.`);
+    await renderTracks(paths, tracksToRender, printResult);
+  }
+} catch (error) {
+  console.error(error.message);
+  process.exitCode = 1;
+}
