@@ -106,8 +106,8 @@ describe('charts', () => {
       sessionLogs: dates.slice(0, 3).map((localDate) => createSessionLog({ localDate })),
     });
     expect(screen.getByText('Practice goes with higher scores')).toBeOnTheScreen();
-    expect(screen.getByLabelText('With a session, score 60, 3 days')).toBeOnTheScreen();
-    expect(screen.getByLabelText('Without, score 40, 4 days')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Practice, score 60, 3 days')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Rest, score 40, 4 days')).toBeOnTheScreen();
   });
 });
 
@@ -144,7 +144,7 @@ describe('What helps you', () => {
 
   test('a session that is not in the catalog is left out', async () => {
     await openInsights(createPairedSessions('removed-session', [1, 1, 1]));
-    expect(screen.getByText('Find the sessions that suit you')).toBeOnTheScreen();
+    expect(screen.getByText('Find out which sessions suit you best')).toBeOnTheScreen();
   });
 });
 

@@ -25,10 +25,11 @@ const styles = StyleSheet.create({
   row: {
     position: 'absolute',
     bottom: '100%',
+    marginBottom: -7,
     left: 0,
     right: 0,
     flexDirection: 'row',
     pointerEvents: 'none',
   },
-  tooltip: { flexShrink: 1, paddingHorizontal: 12, paddingVertical: 6, borderRadius: 10 },
+  tooltip: { flexShrink: 1, paddingHorizontal: 12, paddingVertical: 4, borderRadius: 10 },
 });

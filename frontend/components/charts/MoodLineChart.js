@@ -1,15 +1,16 @@
 import { area, curveMonotoneX, line } from 'd3-shape';
 import { useId } from 'react';
-import { Circle, Defs, LinearGradient, Path, Stop } from 'react-native-svg';
+import { Circle, Defs, G, LinearGradient, Path, Stop } from 'react-native-svg';
 import { MOODS } from '../../domain/mood';
 import { useColors } from '../../styles/theme';
 import { MOOD_COLORS, PALETTE } from '../../styles/tokens';
 import { MoodFace } from '../MoodFace';
 import { ChartFrame } from './ChartFrame';
 
-const MIN_MARKER_RADIUS = 2.2;
+const MIN_MARKER_RADIUS = 2;
 const MAX_MARKER_RADIUS = 5;
 const HIGHLIGHT_RADIUS = 6;
+const DENSE_COLUMN_WIDTH = 5;
 
 /**
  * Plots moods from 1 to 5 as markers, and lineValues (one per point) as a line that breaks at each
@@ -34,6 +35,17 @@ export function MoodLineChart({ points, lineValues, ...frameProps }) {
       fill: MOOD_COLORS[Math.round(value)],
     });
     const radius = Math.min(MAX_MARKER_RADIUS, Math.max(MIN_MARKER_RADIUS, columnWidth / 3));
+    // Dense markers recede behind the line.
+    const isDense = columnWidth < DENSE_COLUMN_WIDTH;
+    const markerElements = markers.map((marker) => (
+      <Circle
+        key={marker.index}
+        {...getMarkerProps(marker)}
+        r={radius}
+        stroke={PALETTE.chartFill}
+        strokeWidth={radius / 3}
+      />
+    ));
     const highlightedMarker =
       markers.find(({ index }) => index === selectedIndex) ?? markers.at(-1);
 
@@ -49,6 +61,7 @@ export function MoodLineChart({ points, lineValues, ...frameProps }) {
           d={configureShape(area()).y0(getY(MOODS[0])).y1(getY)(lineValues)}
           fill={`url(#${gradientId})`}
         />
+        {isDense && <G opacity={0.5}>{markerElements}</G>}
         <Path
           d={configureShape(line()).y(getY)(lineValues)}
           fill="none"
@@ -57,15 +70,7 @@ export function MoodLineChart({ points, lineValues, ...frameProps }) {
           strokeLinecap="round"
           strokeLinejoin="round"
         />
-        {markers.map((marker) => (
-          <Circle
-            key={marker.index}
-            {...getMarkerProps(marker)}
-            r={radius}
-            stroke={PALETTE.chartFill}
-            strokeWidth={radius / 3}
-          />
-        ))}
+        {!isDense && markerElements}
         <Circle
           {...getMarkerProps(highlightedMarker)}
           r={HIGHLIGHT_RADIUS}

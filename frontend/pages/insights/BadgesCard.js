@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import Svg, { Circle } from 'react-native-svg';
 import { AppText } from '../../components/AppText';
 import { BadgeArt } from '../../components/BadgeArt';
 import { Button } from '../../components/Button';
 import { useDateFormatter } from '../../components/hooks/useDateFormatter';
+import { ProgressRing } from '../../components/ProgressRing';
 import { Sheet } from '../../components/Sheet';
 import { Touchable } from '../../components/Touchable';
 import { PALETTE, SPACING } from '../../styles/tokens';
@@ -25,31 +25,20 @@ function breakBeforeLastWord(title) {
 
 /** The badge's artwork inside a ring that shows its progress. */
 function BadgeRing({ badge, size }) {
-  const radius = (size - RING_WIDTH) / 2;
-  const circumference = 2 * Math.PI * radius;
   return (
-    <View style={[styles.ring, { width: size, height: size }]}>
-      {badge.progress > 0 && (
-        <Svg width={size} height={size} style={StyleSheet.absoluteFill} aria-hidden>
-          <Circle
-            cx={size / 2}
-            cy={size / 2}
-            r={radius}
-            fill="none"
-            stroke={PALETTE.chartFill}
-            strokeWidth={RING_WIDTH}
-            strokeLinecap="round"
-            strokeDasharray={[(circumference * badge.progress) / badge.target, circumference]}
-            transform={`rotate(-90 ${size / 2} ${size / 2})`}
-          />
-        </Svg>
-      )}
+    <ProgressRing
+      size={size}
+      strokeWidth={RING_WIDTH}
+      progress={badge.progress / badge.target}
+      color={PALETTE.chartFill}
+      trackColor="transparent"
+    >
       <BadgeArt
         code={badge.code}
         size={size - 2 * (RING_WIDTH + RING_GAP)}
         isLocked={!badge.unlockedDate}
       />
-    </View>
+    </ProgressRing>
   );
 }
 
@@ -115,6 +104,5 @@ const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', rowGap: SPACING.card },
   tile: { alignItems: 'center' },
   title: { marginTop: 4 },
-  ring: { alignItems: 'center', justifyContent: 'center' },
   details: { alignItems: 'center', gap: 8, paddingBottom: 8 },
 });

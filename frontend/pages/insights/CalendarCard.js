@@ -21,7 +21,8 @@ function describeMonth(days) {
   const moods = days.filter((day) => day.mood !== null).map((day) => Math.round(day.mood));
   if (moods.length === 0) return 'No moods in this month';
   const goodDayCount = moods.filter((mood) => mood >= MIN_GOOD_MOOD).length;
-  if (goodDayCount === 0) return `You checked in on ${formatCount(moods.length, 'day')}`;
+  if (goodDayCount === 0 || moods.length === 1)
+    return `You checked in on ${formatCount(moods.length, 'day')}`;
   return `${goodDayCount} of ${formatCount(moods.length, 'day')} felt good or great`;
 }
 

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { MeterBar } from '../../components/charts/MeterBar';
@@ -16,10 +17,10 @@ export function MissingMoodsCard({ insights }) {
 
   if (summary.entryCount === 0) {
     return (
-      <Card>
+      <Card style={styles.emptyCard}>
         <EmptyState
           title={title}
-          message={`No moods in the last ${range.dayCount} days. Your charts begin with the very first one.`}
+          message={`No moods in the last ${range.dayCount} days. One is enough to start your charts.`}
         >
           <Button label="Log a mood" onPress={openMoodEntry} />
         </EmptyState>
@@ -38,3 +39,7 @@ export function MissingMoodsCard({ insights }) {
     </InsightCard>
   );
 }
+
+const styles = StyleSheet.create({
+  emptyCard: { padding: 0 },
+});

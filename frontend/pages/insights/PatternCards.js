@@ -11,7 +11,7 @@ import { describePoints } from './findingText';
 import { InsightCard } from './InsightCard';
 
 const MAX_SCORE = 100;
-const PRACTICE_NAMES = { practice: 'With a session', rest: 'Without' };
+const PRACTICE_NAMES = { practice: 'Practice', rest: 'Rest' };
 const PERIOD_NAMES = {
   morning: 'Morning',
   afternoon: 'Afternoon',

@@ -52,7 +52,7 @@ export function PendingEffectsCard({ mostPaired }) {
   return (
     <LandscapeCard
       {...CARD_PROPS}
-      title="Find the sessions that suit you"
+      title="Find out which sessions suit you best"
       detail={`Log a mood before a session and again just after it. Once you’ve done that ${MIN_PAIR_COUNT} times with the same session, the change shows here.`}
     >
       {mostPaired && (

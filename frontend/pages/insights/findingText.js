@@ -58,8 +58,8 @@ export function describeExtremes(chartName, points) {
 function describeMissingPracticeDays({ missingPracticeDayCount, missingRestDayCount }) {
   const parts = [
     missingPracticeDayCount > 0 &&
-      `${formatCount(missingPracticeDayCount, 'more day')} with a session`,
-    missingRestDayCount > 0 && `${formatCount(missingRestDayCount, 'more day')} without a session`,
+      `${formatCount(missingPracticeDayCount, 'more day')} of practice`,
+    missingRestDayCount > 0 && `${formatCount(missingRestDayCount, 'more day')} of rest`,
   ];
   return `Needs moods from ${parts.filter(Boolean).join(' and ')}.`;
 }
