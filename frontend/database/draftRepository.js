@@ -1,4 +1,7 @@
 import { upsertRows } from './batchWrite';
+import { PREVIEW_LENGTH } from './timelineRepository';
+
+const JOURNAL_DRAFT_PREFIX = 'journal:';
 
 export async function findDraft(connection, id) {
   const row = await connection.getFirstAsync('SELECT content FROM drafts WHERE id = ?', [id]);
@@ -11,4 +14,21 @@ export function saveDraft(connection, id, content) {
 
 export async function deleteDraft(connection, id) {
   await connection.runAsync('DELETE FROM drafts WHERE id = ?', [id]);
+}
+
+/** Each journal entry, saved or not, has its own draft, so one never overwrites another. */
+export function getJournalDraftId(journalEntryId) {
+  return JOURNAL_DRAFT_PREFIX + journalEntryId;
+}
+
+/** Lists a summary of each journal draft, most recently changed first. */
+export async function listJournalDrafts(connection) {
+  const rows = await connection.getAllAsync(
+    `SELECT content ->> 'journalEntryId' AS journalEntryId, content ->> '$.form.promptId' AS promptId,
+       substr(content ->> '$.form.title', 1, ${PREVIEW_LENGTH}) AS title,
+       substr(content ->> '$.form.body', 1, ${PREVIEW_LENGTH}) AS preview,
+       EXISTS (SELECT 1 FROM journal_entries WHERE id = content ->> 'journalEntryId') AS isEdit
+     FROM drafts WHERE id GLOB '${JOURNAL_DRAFT_PREFIX}*' ORDER BY content ->> 'updatedAt' DESC`,
+  );
+  return rows.map((row) => ({ ...row, isEdit: Boolean(row.isEdit) }));
 }

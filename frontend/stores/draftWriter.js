@@ -10,25 +10,25 @@ export function createDraftWriter({ database, events }) {
   const pendingDrafts = new Map();
   let timer = null;
 
-  async function flushDrafts() {
+  async function writeDrafts() {
     clearTimeout(timer);
     timer = null;
     if (pendingDrafts.size === 0) return;
     const writtenDrafts = [];
-    try {
-      await database.write(async (connection) => {
-        for (const [id, content] of pendingDrafts) {
-          await saveDraft(connection, id, content);
-          writtenDrafts.push([id, content]);
-        }
-      });
-    } catch {
-      // The drafts stay pending for the next flush. Save reports a storage failure to the user.
-      return;
-    }
+    await database.write(async (connection) => {
+      for (const [id, content] of pendingDrafts) {
+        await (content === null ? deleteDraft(connection, id) : saveDraft(connection, id, content));
+        writtenDrafts.push([id, content]);
+      }
+    });
     for (const [id, content] of writtenDrafts) {
       if (pendingDrafts.get(id) === content) pendingDrafts.delete(id);
     }
+  }
+
+  /** Never rejects. After a failure the drafts stay pending for the next flush. */
+  function flushDrafts() {
+    return writeDrafts().catch(() => {});
   }
 
   events.subscribe('appBackgrounded', flushDrafts);
@@ -37,6 +37,10 @@ export function createDraftWriter({ database, events }) {
   return {
     flushDrafts,
 
+    /** Like flushDrafts, but rejects on failure, for callers that tell the user a draft is kept. */
+    writeDrafts,
+
+    /** A content of null deletes the draft. */
     scheduleDraft(id, content) {
       pendingDrafts.set(id, content);
       timer ??= setTimeout(flushDrafts, DRAFT_DELAY_MS);
