@@ -1,8 +1,7 @@
-import { describeError } from '../domain/errors';
 import { useFavoriteStore } from '../stores/favoriteStore';
 import { PALETTE } from '../styles/tokens';
+import { useToastAction } from './hooks/useToastAction';
 import { IconButton } from './IconButton';
-import { showToast } from './ToastHost';
 
 /** The heart of a session or prompt. The screen that shows it loads the favorites. */
 export function FavoriteButton({
@@ -15,7 +14,7 @@ export function FavoriteButton({
   const isFavorite = useFavoriteStore(
     (state) => state.favoriteIds?.[targetType].has(targetId) ?? false,
   );
-  const toggleFavorite = useFavoriteStore((state) => state.toggleFavorite);
+  const toggleAction = useToastAction(useFavoriteStore((state) => state.toggleFavorite));
   return (
     <IconButton
       role="checkbox"
@@ -23,9 +22,7 @@ export function FavoriteButton({
       aria-checked={isFavorite}
       icon={isFavorite ? 'heart' : 'heart-outline'}
       color={isFavorite ? selectedColor : color}
-      onPress={() =>
-        toggleFavorite(targetType, targetId).catch((error) => showToast(describeError(error)))
-      }
+      onPress={() => toggleAction.run(targetType, targetId)}
     />
   );
 }

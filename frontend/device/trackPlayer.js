@@ -73,7 +73,7 @@ export function createTrackPlayer({ createPlayer, setAudioMode }) {
     if (!voice) return;
     subscriptions.push(
       voice.addListener(STATUS_EVENT, (status) => {
-        if (status.error) reportStatus({ ...status, currentTime: music.currentTime });
+        if (status.error) reportStatus(status);
         else if (status.playing && !music.playing) voice.pause();
       }),
     );

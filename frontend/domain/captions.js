@@ -2,9 +2,9 @@
 const CAPTION_HOLD_SEC = 4;
 
 /** captions are {startSec, endSec, text} in playback order. Returns null during a silence. */
-export function findCaptionText(captions, positionSec) {
+export function findCaptionText(captions, positionSec, holdSec = CAPTION_HOLD_SEC) {
   const caption = captions.findLast(({ startSec }) => startSec <= positionSec);
-  return caption && positionSec < caption.endSec + CAPTION_HOLD_SEC ? caption.text : null;
+  return caption && positionSec < caption.endSec + holdSec ? caption.text : null;
 }
 
 /** A subliminal track repeats its affirmations; this lists each once. */

@@ -32,6 +32,8 @@ function computePlayedMs(meter, advanceMs, instant) {
  * @param {PlaybackStatus} status
  */
 export function advanceListeningMeter(meter, { state, positionSec }, instant, durationSec) {
+  // A failed iOS player reports position 0.
+  if (state === 'failed') return { ...meter, state, instant };
   const boundedSec = state === 'finished' ? durationSec : Math.min(positionSec, durationSec);
   const advanceMs = Math.round(boundedSec * 1000) - meter.positionMs;
   // Players report a slightly earlier position around a pause. It must not be counted twice.

@@ -185,6 +185,9 @@ export function createPlayerStore({ database, services, events }) {
     },
   }));
 
+  // Android can launch the app again in a process that is still playing, after a swipe from the
+  // recent apps. That session is logged from its progress, like one that was killed.
+  audio.stopTrack();
   // A failed recovery leaves the progress in place for the next appOpened.
   events.subscribe('appOpened', () => logWriter.recoverLogs(playback?.logId));
   events.subscribe('dataDeleting', resetPlayer);

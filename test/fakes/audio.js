@@ -2,7 +2,7 @@ import { SESSIONS, TIMERS } from '../../frontend/content/catalog';
 import { createTrackPlayer } from '../../frontend/device/trackPlayer';
 
 /** The part of expo-audio's AudioPlayer that the app uses. It emits a status on every change. */
-function createFakePlayer(fileName, { updateInterval }) {
+export function createFakePlayer(fileName, { updateInterval }) {
   const listeners = new Set();
   const { durationSec } = [...SESSIONS, ...TIMERS].find((session) =>
     [session.audioFile, session.voiceFile].includes(fileName),

@@ -47,7 +47,7 @@ test('a second tap on the heart removes the favorite', async () => {
   await toggleFavorite(HYPNOSIS_SESSION.title);
   await pressControl('Favorites', 'checkbox');
   await toggleFavorite(HYPNOSIS_SESSION.title);
-  expect(screen.getByText('No favorite hypnosis sessions yet')).toBeOnTheScreen();
+  expect(screen.getByText('No favorite hypnosis sessions')).toBeOnTheScreen();
 });
 
 test('a favorite prompt survives a restart', async () => {
@@ -73,7 +73,7 @@ test('the empty state names both filters and leads back to the list', async () =
   await openLibrary('Meditation');
   await pressControl('Favorites', 'checkbox');
   await pressControl('Sleep', 'radio');
-  expect(screen.getByText('No favorite meditations for sleep yet')).toBeOnTheScreen();
+  expect(screen.getByText('No favorite meditations for sleep')).toBeOnTheScreen();
   await pressControl('Browse meditations');
   expect(listShownSessions()).not.toEqual([]);
 });
@@ -93,5 +93,5 @@ test('favorites that fail to load offer a retry instead of an empty list', async
   await pressControl('Favorites', 'checkbox');
   restoreStatements();
   await pressControl('Try again');
-  expect(screen.getByText('No favorite meditations yet')).toBeOnTheScreen();
+  expect(screen.getByText('No favorite meditations')).toBeOnTheScreen();
 });

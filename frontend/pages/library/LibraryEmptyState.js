@@ -9,7 +9,7 @@ export function LibraryEmptyState({ itemsName, filters, onChange }) {
   const focusText = focus ? ` for ${FOCUS_LABELS[focus].toLowerCase()}` : '';
   return (
     <EmptyState
-      title={`No ${itemsText}${focusText} yet`}
+      title={`No ${itemsText}${focusText}`}
       message={
         isFavoritesOnly
           ? 'Tap the heart on anything you’d like to come back to.'

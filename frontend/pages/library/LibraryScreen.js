@@ -8,6 +8,7 @@ import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { TabHeader } from '../../components/TabHeader';
 import { PROMPTS, SESSIONS } from '../../content/catalog';
+import { interleaveByFocus } from '../../domain/library';
 import { useFavoriteStore } from '../../stores/favoriteStore';
 import { COACH_BUTTON_CLEARANCE, SPACING } from '../../styles/tokens';
 import { LibraryEmptyState } from './LibraryEmptyState';
@@ -16,7 +17,7 @@ import { LibrarySessionRow, PromptRow } from './LibraryRows';
 import { TimerSheet } from './TimerSheet';
 
 function createSessionSegment(kind, label, itemsName) {
-  const items = SESSIONS.filter((session) => session.kind === kind);
+  const items = interleaveByFocus(SESSIONS.filter((session) => session.kind === kind));
   return { value: kind, label, itemsName, items, targetType: 'session', Row: LibrarySessionRow };
 }
 
@@ -28,7 +29,7 @@ const SEGMENTS = [
     value: 'prompt',
     label: 'Prompts',
     itemsName: 'prompts',
-    items: PROMPTS,
+    items: interleaveByFocus(PROMPTS),
     targetType: 'prompt',
     Row: PromptRow,
   },

@@ -14,13 +14,14 @@ import { useFavoriteStore } from '../../stores/favoriteStore';
 import { MIN_TARGET_SIZE, PALETTE, SKY_COLORS, SPACING } from '../../styles/tokens';
 import { Caption } from './Caption';
 import { PlaybackControls } from './PlaybackControls';
-import { ProgressRing } from './ProgressRing';
+import { SessionDial } from './SessionDial';
 import { getTranscriptTitle } from './TranscriptSheet';
 import { VoiceLevelSlider } from './VoiceLevelSlider';
 
 const DROWSY_KINDS = ['hypnosis', 'subliminal'];
-const LAKE_HEIGHTS = { meditation: 320, timer: 300, hypnosis: 345, subliminal: 410 };
-const MIN_SKY_HEIGHT = 210;
+// The height that the title, caption and controls need at the default text size.
+const LAKE_HEIGHTS = { meditation: 320, timer: 300, hypnosis: 345, subliminal: 385 };
+const MIN_SKY_HEIGHT = 196;
 const MAX_RING_SIZE = 252;
 
 /** The ring is in the sky and the controls are on the lake. On a short screen the sky shrinks. */
@@ -73,7 +74,7 @@ export function SessionPlayer({ session, onOpenTranscript }) {
               />
             )}
           </View>
-          <ProgressRing session={session} size={ringSize} />
+          <SessionDial session={session} size={ringSize} />
         </View>
         {/* Darkens the lake, so that white text keeps its contrast under every focus's colors. */}
         <LinearGradient
@@ -82,7 +83,13 @@ export function SessionPlayer({ session, onOpenTranscript }) {
           style={[styles.lake, { paddingBottom: insets.bottom + SPACING.gap }]}
         >
           <View style={styles.text}>
-            <AppText role="heading" variant="title" color={PALETTE.white} align="center">
+            <AppText
+              role="heading"
+              variant="title"
+              color={PALETTE.white}
+              align="center"
+              style={styles.title}
+            >
               {session.title}
             </AppText>
             {DROWSY_KINDS.includes(session.kind) && (
@@ -128,6 +135,7 @@ const styles = StyleSheet.create({
   },
   lake: { flexGrow: 1, gap: SPACING.gap, paddingTop: SPACING.screen, paddingHorizontal: 24 },
   text: { flexGrow: 1, justifyContent: 'center', gap: 6 },
+  title: { fontSize: 24, lineHeight: 30 },
   footer: { minHeight: MIN_TARGET_SIZE, alignItems: 'center' },
   transcriptButton: {
     minHeight: MIN_TARGET_SIZE,
