@@ -13,6 +13,7 @@ const REMINDER_TEXT = {
 export function createReminderStore({ services, events, stores }) {
   const { reminders } = services;
   const { updateSettings } = stores.settings.getState();
+  const scheduleReminder = (localTime) => reminders.scheduleDaily({ localTime, ...REMINDER_TEXT });
 
   // Always schedules anew: Android fixes the next alarm in the time zone current at that call.
   const reconcileTask = createSerialTask(async (signal) => {
@@ -24,7 +25,7 @@ export function createReminderStore({ services, events, stores }) {
     if (!localTime) {
       await reminders.cancel();
     } else if (isPermitted) {
-      await reminders.scheduleDaily({ localTime, ...REMINDER_TEXT });
+      await scheduleReminder(localTime);
     } else {
       store.setState({ isDenied: true });
       await updateSettings({ reminderTime: null });
@@ -35,15 +36,16 @@ export function createReminderStore({ services, events, stores }) {
     /** True when a missing permission keeps the reminder off. */
     isDenied: false,
 
-    /** null turns the reminder off. Rejects if the system fails to apply the change. */
+    /** null turns the reminder off. */
     async setReminderTime(reminderTime) {
       if (reminderTime && !(await reminders.requestPermission())) {
         set({ isDenied: true });
         await updateSettings({ reminderTime: null });
         return;
       }
+      // Scheduling first keeps the switch from showing a reminder that the system refused.
+      if (reminderTime) await scheduleReminder(reminderTime);
       await updateSettings({ reminderTime });
-      await reconcileTask.run();
     },
   }));
 
