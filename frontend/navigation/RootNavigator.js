@@ -24,6 +24,7 @@ import { useSettingsStore } from '../stores/settingsStore';
 import { useColors } from '../styles/theme';
 import { TabNavigator } from './TabNavigator';
 import { useExternalNavigation } from './useExternalNavigation';
+import { useHealthRevocationToast } from './useHealthRevocationToast';
 
 const Stack = createStackNavigator();
 
@@ -42,6 +43,7 @@ export function RootNavigator() {
   const navigationRef = useNavigationContainerRef();
   const [isReady, setIsReady] = useState(false);
   useExternalNavigation(navigationRef, isReady);
+  useHealthRevocationToast();
 
   const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, ...colors } };
   const screenOptions = {
