@@ -1,3 +1,15 @@
 export function createFakeNetwork() {
-  return {};
+  const listeners = new Set();
+  let isOnline = true;
+  return {
+    subscribe(listener) {
+      listeners.add(listener);
+      listener(isOnline);
+      return () => listeners.delete(listener);
+    },
+    setOnline(newIsOnline) {
+      isOnline = newIsOnline;
+      listeners.forEach((listener) => listener(isOnline));
+    },
+  };
 }
