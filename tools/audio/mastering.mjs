@@ -1,12 +1,14 @@
 import { encodeAac, measureFile, measureLoudness } from './ffmpeg.mjs';
 
-export const MAX_TRUE_PEAK_DB = -1;
-export const LOUDNESS_TOLERANCE_LU = 2;
+const MAX_TRUE_PEAK_DB = -1;
+const LOUDNESS_TOLERANCE_LU = 2;
 
-// A timer is quieter because its loudness is that of the bell alone.
 export const OUTPUT_FORMATS = {
   session: { loudnessLufs: -18, bitRate: 48_000 },
+  // Silences lower the integrated loudness, so this target gives the voice its usual level.
+  sparseSession: { loudnessLufs: -19.5, bitRate: 48_000 },
   voice: { loudnessLufs: -18, bitRate: 32_000 },
+  // The loudness of a timer is that of the bell alone.
   timer: { loudnessLufs: -22, bitRate: 48_000 },
 };
 

@@ -3,6 +3,7 @@ import path from 'node:path';
 export function resolvePaths(rootDirectory) {
   const resolve = (relativePath) => path.join(rootDirectory, relativePath);
   return {
+    rootDirectory,
     sessionsFile: resolve('frontend/content/sessions.json'),
     timersFile: resolve('frontend/content/timers.json'),
     captionsFile: resolve('frontend/content/captions.json'),
@@ -12,6 +13,7 @@ export function resolvePaths(rootDirectory) {
     manifestFile: resolve('tools/audio/manifest.json'),
     pronunciationsFile: resolve('tools/audio/speech/pronunciations.json'),
     narrationDirectory: resolve('tools/audio/narration'),
+    approvalsFile: resolve('tools/release/approvals.json'),
     cacheDirectory: resolve('.cache/audio'),
   };
 }

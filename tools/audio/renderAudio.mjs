@@ -1,11 +1,13 @@
 // Usage: npm run render:audio -- [--force | --phonemes] [id ...]
-import { fileURLToPath } from 'node:url';
 import { parseArgs } from 'node:util';
 import { resolvePaths } from './paths.mjs';
-import { findStaleTracks, renderTracks, selectTracks } from './renderCatalog.mjs';
+import { renderTracks } from './renderCatalog.mjs';
+import { findStaleTracks } from './renderState.mjs';
 import { findUncertainWords } from './speech/syntheticVoice.mjs';
+import { selectTracks } from './tracks.mjs';
 
-const paths = resolvePaths(fileURLToPath(new URL('../..', import.meta.url)));
+// npm runs scripts in the repository's root directory.
+const paths = resolvePaths(process.cwd());
 
 async function printUncertainWords(tracks) {
   for (const { session, sentences, pronunciations } of tracks) {

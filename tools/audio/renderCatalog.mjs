@@ -1,29 +1,9 @@
 import { mkdirSync } from 'node:fs';
-import { hasAudioFiles, readRenderState, writeRenderState } from './generatedFiles.mjs';
+import { readRenderState, writeRenderState } from './renderState.mjs';
 import { renderTrack } from './renderTrack.mjs';
-import { loadTrack, readCatalog } from './tracks.mjs';
+import { readCatalog } from './tracks.mjs';
 
 const CONCURRENT_RENDER_COUNT = 3;
-
-/** Loads the tracks with the given ids, or every track if ids is empty. */
-export function selectTracks(paths, ids) {
-  const catalog = readCatalog(paths);
-  const unknownId = ids.find((id) => !catalog.some((session) => session.id === id));
-  if (unknownId) throw new Error(`No session or timer has the id "${unknownId}".`);
-  return catalog
-    .filter(({ id }) => ids.length === 0 || ids.includes(id))
-    .map((session) => loadTrack(paths, session));
-}
-
-export function findStaleTracks(paths, tracks) {
-  const { manifest, captions } = readRenderState(paths);
-  return tracks.filter(
-    ({ session, sentences, inputHash }) =>
-      manifest[session.id] !== inputHash ||
-      !hasAudioFiles(paths, session) ||
-      (sentences.length > 0 && !captions[session.id]),
-  );
-}
 
 /**
  * Renders the tracks and calls onResult({id, pauseScale, error}) for each. A failed track does not

@@ -6,7 +6,7 @@ import { loadRecordedClips } from './speech/recordedVoice.mjs';
 import { synthesizeClips } from './speech/syntheticVoice.mjs';
 import { layOutSentences } from './timeline.mjs';
 
-export const AFFIRMATION_REPEAT_COUNT = 3;
+const AFFIRMATION_REPEAT_COUNT = 3;
 
 async function prepareSpeech({ session, sentences, pronunciations, recordingFiles }, paths) {
   const texts = sentences.map((sentence) => sentence.text);
@@ -47,7 +47,9 @@ export async function renderTrack(track, paths) {
     await writeAudio(await mixBackground(session), session.audioFile, OUTPUT_FORMATS.session);
   } else {
     const mix = await mixGuidedSession(session, { voice, captions });
-    await writeAudio(mix, session.audioFile, OUTPUT_FORMATS.session);
+    const isSparse = session.focus === 'sleep' || session.level === 'experienced';
+    const format = isSparse ? OUTPUT_FORMATS.sparseSession : OUTPUT_FORMATS.session;
+    await writeAudio(mix, session.audioFile, format);
   }
   return { captions, pauseScale };
 }

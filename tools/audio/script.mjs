@@ -1,4 +1,3 @@
-const DEFAULT_PAUSE_SEC = 2;
 const LINE_PATTERN = /^(?<text>[^[\]]+?[.?!])(?: +\[(?<tilde>~)?(?<pause>\d+(?:\.\d+)?)\])?$/;
 
 /**
@@ -8,7 +7,7 @@ const LINE_PATTERN = /^(?<text>[^[\]]+?[.?!])(?: +\[(?<tilde>~)?(?<pause>\d+(?:\
  *
  * @returns {{text: string, pauseSec: number, isPauseFlexible: boolean}[]}
  */
-export function parseScript(source, fileName) {
+export function parseScript(source, { fileName, defaultPauseSec }) {
   const sentences = source.split('\n').flatMap((rawLine, index) => {
     const line = rawLine.trim();
     if (line === '' || line.startsWith('#')) return [];
@@ -19,7 +18,7 @@ export function parseScript(source, fileName) {
           `optionally followed by a pause such as [4] or [~10], but found: ${line}`,
       );
     }
-    const { text, tilde, pause = DEFAULT_PAUSE_SEC } = match.groups;
+    const { text, tilde, pause = defaultPauseSec } = match.groups;
     return [{ text, pauseSec: Number(pause), isPauseFlexible: Boolean(tilde) }];
   });
   if (sentences.length === 0) throw new Error(`${fileName} contains no sentence.`);

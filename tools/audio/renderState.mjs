@@ -12,8 +12,18 @@ export function readRenderState(paths) {
   };
 }
 
-export function hasAudioFiles(paths, session) {
+function hasAudioFiles(paths, session) {
   return listAudioFiles(session).every((name) => existsSync(path.join(paths.audioDirectory, name)));
+}
+
+export function findStaleTracks(paths, tracks) {
+  const { manifest, captions } = readRenderState(paths);
+  return tracks.filter(
+    ({ session, sentences, inputHash }) =>
+      manifest[session.id] !== inputHash ||
+      !hasAudioFiles(paths, session) ||
+      (sentences.length > 0 && !captions[session.id]),
+  );
 }
 
 function formatAudioAssets(fileNames) {
