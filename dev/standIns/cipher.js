@@ -1,3 +1,5 @@
+import { createWebCipher } from '../../frontend/device/webCipher';
+
 export function createPreviewCipher() {
-  return {};
+  return createWebCipher(window.crypto);
 }

@@ -1,3 +1,7 @@
+import QuickCrypto from 'react-native-quick-crypto';
+import { createWebCipher } from './webCipher';
+
+/** Runs on OpenSSL, and derives keys off the JavaScript thread. */
 export function createCipher() {
-  return {};
+  return createWebCipher(QuickCrypto);
 }
