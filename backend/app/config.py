@@ -15,7 +15,9 @@ class ConfigurationError(Exception):
 
 
 class EnvironmentSettings(BaseSettings):
-    model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
+    model_config = SettingsConfigDict(
+        env_ignore_empty=True, str_strip_whitespace=True, hide_input_in_errors=True
+    )
 
 
 class DatabaseSettings(EnvironmentSettings):

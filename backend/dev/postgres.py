@@ -59,14 +59,21 @@ def migrate_database(database_url: str) -> None:
 
 
 @contextmanager
-def create_temporary_database() -> Iterator[str]:
-    """Yield the URL of a new, migrated database, and drop it afterwards."""
+def reserve_database_url() -> Iterator[str]:
+    """Yield the URL of a database that does not exist yet, and drop it afterwards."""
     database_name = f"stillmere_test_{uuid4().hex}"
     database_url = replace_database_name(get_database_url(), database_name)
-    create_database_if_missing(database_url)
-    try:
+    with connect_maintenance_database(database_url) as connection:
+        try:
+            yield database_url
+        finally:
+            connection.exec_driver_sql(f"DROP DATABASE IF EXISTS {database_name} WITH (FORCE)")
+
+
+@contextmanager
+def create_temporary_database() -> Iterator[str]:
+    """Yield the URL of a new, migrated database, and drop it afterwards."""
+    with reserve_database_url() as database_url:
+        create_database_if_missing(database_url)
         migrate_database(database_url)
         yield database_url
-    finally:
-        with connect_maintenance_database(database_url) as connection:
-            connection.exec_driver_sql(f"DROP DATABASE {database_name} WITH (FORCE)")

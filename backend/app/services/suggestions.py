@@ -11,8 +11,8 @@ SESSION_NOUN = r"(sessions?|meditations?|hypnosis|subliminals?|visuali[sz]ations
 SUGGESTION_REQUEST = re.compile(
     rf"""\b(
         (suggest|recommend)(ions?|ations?)?
-        | (which|what)\ (\w+\ ){{0,2}}{SESSION_NOUN}
-        | (any|another|a\ different|best)\ (\w+\ )?{SESSION_NOUN}
+        | (which|what)\ (?!is\ |are\ |do)(\w+\ ){{0,2}}{SESSION_NOUN}
+        | (any|another|a\ different|a\ good|best)\ (\w+\ )?{SESSION_NOUN}
         | (need|want|like|find|give|pick|choose|play|got|there|you\ have)
           \ (me\ )?(an?|some)\ ([\w-]+\ ){{0,2}}{SESSION_NOUN}
         | (should|can|could)\ i\ (listen\ to|play)
