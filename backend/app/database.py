@@ -4,6 +4,8 @@ from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 from sqlalchemy.orm import DeclarativeBase
 
 TIMEOUT_SECONDS = 4
+# A burst of requests queues for connections, and waiting is better than failing.
+POOL_TIMEOUT_SECONDS = 10
 
 
 class Base(DeclarativeBase):
@@ -29,7 +31,7 @@ def create_database_engine(*, database_url: str, pool_size: int) -> AsyncEngine:
         pool_size=pool_size,
         max_overflow=0,
         pool_pre_ping=True,
-        pool_timeout=TIMEOUT_SECONDS,
+        pool_timeout=POOL_TIMEOUT_SECONDS,
         hide_parameters=True,
         connect_args={
             "connect_timeout": TIMEOUT_SECONDS,

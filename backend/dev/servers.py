@@ -68,7 +68,7 @@ def run_uvicorn(factory: str, variables: dict[str, str]) -> AbstractContextManag
 def run_relay(
     *, database_url: str, model_url: str, **variables: str
 ) -> AbstractContextManager[str]:
-    """Run one relay worker through the production entry point."""
+    """Run the relay through its production entry point, by default with one worker."""
     required_variables = {
         "DATABASE_URL": database_url,
         "QUOTA_HASH_KEY": QUOTA_HASH_KEY,

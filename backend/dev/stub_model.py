@@ -21,6 +21,10 @@ TOPIC_REPLIES = {
         "Try starting with this: what's one moment from today you'd like to remember, and why? "
         "Two or three lines are plenty."
     ),
+    r"name .*feeling|emotion": (
+        "Start with your body: where do you notice it, and is it tight, heavy or restless? Then "
+        "try a few words, like worried, sad or frustrated, and keep the one that fits best."
+    ),
     r"habit|streak|routine|consistent": (
         "Small and regular beats long and rare. Tie five minutes to something you already do, "
         "like your first coffee. When in your day would that fit?"

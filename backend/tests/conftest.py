@@ -58,6 +58,8 @@ def model() -> MockModelServer:
 def model_url(model: MockModelServer) -> Iterator[str]:
     with serve_in_thread(model.app) as url:
         yield url
+        # A paused request would block the server's shutdown.
+        model.is_paused = False
 
 
 @pytest.fixture

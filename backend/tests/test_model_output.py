@@ -77,7 +77,7 @@ def test_unreachable_model_gives_502(start_relay):
 
 
 def test_slow_model_gives_504(start_relay, model):
-    model.latency_seconds = 1
+    model.is_paused = True
     client = start_relay(MODEL_TIMEOUT_SECONDS="0.1")
 
     assert get_outcome(send_message(client)) == (504, {"error": "model_timeout"})

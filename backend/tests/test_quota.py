@@ -118,7 +118,7 @@ def test_rejected_reply_is_refunded(client, database, model):
 
 
 def test_timeout_is_refunded(start_relay, database, model):
-    model.latency_seconds = 1
+    model.is_paused = True
 
     send_message(start_relay(MODEL_TIMEOUT_SECONDS="0.1"))
 

@@ -9,10 +9,10 @@ from datetime import UTC, date, datetime, time, timedelta
 from ipaddress import IPv6Address, IPv6Network, ip_address
 from uuid import UUID
 
-from sqlalchemy import Executable, bindparam, delete, select, update
+from sqlalchemy import bindparam, delete, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.exc import SQLAlchemyError
-from sqlalchemy.ext.asyncio import AsyncEngine
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncEngine
 
 from app.errors import DailyLimitError, DatabaseUnavailableError
 from app.models.daily_usage import DailyUsage
@@ -37,6 +37,8 @@ DECREMENT_COUNT = (
     .values(message_count=DailyUsage.message_count - 1)
 )
 
+RowKey = dict[str, date | bytes]
+
 logger = logging.getLogger(__name__)
 
 
@@ -48,7 +50,8 @@ class DailyQuota:
         self._last_purge_day: date | None = None
 
     async def check_storage(self) -> None:
-        await self._execute_statement(select(DailyUsage).limit(0))
+        async with self._connect() as connection:
+            await connection.execute(select(DailyUsage).limit(0))
 
     @asynccontextmanager
     async def charge_message(
@@ -58,46 +61,54 @@ class DailyQuota:
 
         `now` is in UTC. No database connection is held while the block runs.
         """
-        await self._purge_past_days(now.date())
-        # The address comes first so that a client at its limit cannot add rows for new installs.
-        async with (
-            self._charge_subject("address", normalize_address(address), self._address_limit, now),
-            self._charge_subject("install", str(install_id), INSTALL_DAILY_LIMIT, now),
-        ):
-            yield
-
-    @asynccontextmanager
-    async def _charge_subject(
-        self, kind: str, subject: str, limit: int, now: datetime
-    ) -> AsyncIterator[None]:
-        day = now.date()
-        # The day is part of the hash so that rows in backups cannot be linked across days.
-        subject_hash = hmac.digest(self._hash_key, f"{day}:{kind}:{subject}".encode(), "sha256")
-        row_key = {"utc_day": day, "hash": subject_hash}
-        if await self._execute_statement(INCREMENT_COUNT, **row_key, limit=limit) == 0:
-            raise DailyLimitError(limit_name=kind, retry_after_seconds=get_seconds_to_midnight(now))
+        address_key = self._build_row_key(now.date(), f"address:{normalize_address(address)}")
+        install_key = self._build_row_key(now.date(), f"install:{install_id}")
+        retry_after_seconds = get_seconds_to_midnight(now)
+        async with self._connect() as connection:
+            await self._purge_past_days(connection, now.date())
+            # The address is first so that a client at its limit cannot add rows for new installs.
+            if not await increment_count(connection, address_key, self._address_limit):
+                raise DailyLimitError(limit_name="address", retry_after_seconds=retry_after_seconds)
+            if not await increment_count(connection, install_key, INSTALL_DAILY_LIMIT):
+                await connection.execute(DECREMENT_COUNT, address_key)
+                raise DailyLimitError(limit_name="install", retry_after_seconds=retry_after_seconds)
         try:
             yield
         except Exception:
-            try:
-                await self._execute_statement(DECREMENT_COUNT, **row_key)
-            except DatabaseUnavailableError as error:
-                logger.warning("Could not refund a message to the %s: %s", kind, error)
+            await self._refund_message([install_key, address_key])
             raise
 
-    async def _purge_past_days(self, today: date) -> None:
+    def _build_row_key(self, day: date, subject: str) -> RowKey:
+        # The day is part of the hash so that rows in backups cannot be linked across days.
+        subject_hash = hmac.digest(self._hash_key, f"{day}:{subject}".encode(), "sha256")
+        return {"utc_day": day, "hash": subject_hash}
+
+    async def _refund_message(self, row_keys: list[RowKey]) -> None:
+        try:
+            async with self._connect() as connection:
+                for row_key in row_keys:
+                    await connection.execute(DECREMENT_COUNT, row_key)
+        except DatabaseUnavailableError as error:
+            logger.warning("Could not refund a message: %s", error)
+
+    async def _purge_past_days(self, connection: AsyncConnection, today: date) -> None:
         if self._last_purge_day != today:
-            await self._execute_statement(delete(DailyUsage).where(DailyUsage.day < today))
+            await connection.execute(delete(DailyUsage).where(DailyUsage.day < today))
             self._last_purge_day = today
 
-    async def _execute_statement(self, statement: Executable, **parameters: object) -> int:
-        """Return the number of affected rows."""
+    @asynccontextmanager
+    async def _connect(self) -> AsyncIterator[AsyncConnection]:
         try:
             async with self._engine.connect() as connection:
-                result = await connection.execute(statement, parameters)
-                return result.rowcount
+                yield connection
         except SQLAlchemyError as error:
             raise DatabaseUnavailableError(str(error).partition("\n")[0]) from error
+
+
+async def increment_count(connection: AsyncConnection, row_key: RowKey, limit: int) -> bool:
+    """Return False, and change nothing, if the count has reached `limit`."""
+    result = await connection.execute(INCREMENT_COUNT, {**row_key, "limit": limit})
+    return result.rowcount == 1
 
 
 def normalize_address(address: str) -> str:

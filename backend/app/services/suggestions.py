@@ -21,7 +21,7 @@ SUGGESTION_REQUEST = re.compile(
     re.VERBOSE,
 )
 FOCUS_KEYWORDS: dict[Focus, re.Pattern[str]] = {
-    "stress": re.compile(r"\b(stress|anxi|overwhelm|panic|tense|worr|calm|relax|pressure)"),
+    "stress": re.compile(r"\b(stress|anxi|overwhelm|panic|tense|worr|calm|relax|unwind|pressure)"),
     "sleep": re.compile(r"\b(a?sleep|insomnia|bed(time)?\b|awake|(to)?night|wind down)"),
     "confidence": re.compile(r"\b(confiden|nervous|doubt|interview|presentation|exams?\b|shy\b)"),
     "gratitude": re.compile(r"\b(grateful|gratitude|thankful|appreciat)"),
