@@ -15,7 +15,7 @@ export function createReminderStore({ services, events, stores }) {
   const { updateSettings } = stores.settings.getState();
   const scheduleReminder = (localTime) => reminders.scheduleDaily({ localTime, ...REMINDER_TEXT });
 
-  // Always schedules anew: Android fixes the next alarm in the time zone current at that call.
+  // Always schedules anew: Android drops an app's alarms on a force stop, yet still lists them.
   const reconcileTask = createSerialTask(async (signal) => {
     const isPermitted = await reminders.hasPermission();
     if (signal.aborted) return;

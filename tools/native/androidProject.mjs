@@ -65,12 +65,18 @@ export async function checkAndroidProject(appDirectory) {
     );
   }
 
-  assert.deepEqual(application.receiver.map(getName), ['.widget.DailyPause']);
+  assert.deepEqual(application.receiver.map(getName).sort(), [
+    '.TimeZoneReceiver',
+    '.widget.DailyPause',
+  ]);
   const widget = await readXml(mainDirectory, 'res/xml/widgetprovider_dailypause.xml');
   assert.equal(widget['appwidget-provider'].$['android:updatePeriodMillis'], '1800000');
 
+  const readSource = (fileName) =>
+    fs.readFileSync(path.join(mainDirectory, 'java/com/stillmere/app', fileName), 'utf8');
+  assert.match(readSource('TimeZoneReceiver.kt'), /^package com\.stillmere\.app$/m);
   assert.match(
-    fs.readFileSync(path.join(mainDirectory, 'java/com/stillmere/app/MainActivity.kt'), 'utf8'),
+    readSource('MainActivity.kt'),
     /setIntent\(intent\).*intent\.data = null.*super\.onCreate/s,
   );
 }
