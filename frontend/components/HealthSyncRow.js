@@ -6,8 +6,8 @@ import { SettingsRow } from './SettingsRow';
 import { SettingsRowError } from './SettingsRowError';
 
 function describeAccess({ canWriteSessions, canWriteMoods }) {
-  if (!canWriteMoods) return 'Saves your mindful minutes';
-  return canWriteSessions ? 'Saves your mindful minutes and moods' : 'Saves your moods';
+  if (!canWriteMoods) return 'Saves mindful minutes';
+  return canWriteSessions ? 'Saves minutes and moods' : 'Saves moods';
 }
 
 /** Renders nothing on a device without Apple Health. */

@@ -11,7 +11,7 @@ import {
 /** The library calls this as a plain function to build native views, so it cannot use hooks. */
 export function AndroidWidget({ content, colorScheme, width, height }) {
   const theme = content.themes[colorScheme];
-  const { fontSize, lineCount, textInset } = getWidgetLayout(width);
+  const { fontSize, lineCount, textInset } = getWidgetLayout(width, height);
   return (
     <OverlapWidget
       clickAction="OPEN_URI"

@@ -6,18 +6,23 @@ export const LAKE_HEIGHT = 48;
 /** Where the text on the lake starts, to the right of the play symbol. */
 export const ACTION_INSET = 48;
 
+/** The height taken by the top padding, the streak, the near ridge and the lake. */
+const FIXED_HEIGHT = WIDGET_PADDING + 20 + 7 + LAKE_HEIGHT;
 const MIN_MEDIUM_WIDTH = 250;
-const SMALL_LAYOUT = { moonRadius: 8, fontSize: 13, lineCount: 4, textInset: WIDGET_PADDING };
-const MEDIUM_LAYOUT = { moonRadius: 19, fontSize: 17, lineCount: 3, textInset: 72 };
+const SMALL_LAYOUT = { moonRadius: 8, fontSize: 13, textInset: WIDGET_PADDING };
+const MEDIUM_LAYOUT = { moonRadius: 19, fontSize: 17, textInset: 72 };
 
-/** textInset keeps the affirmation clear of the moon. */
-export function getWidgetLayout(width) {
-  return width < MIN_MEDIUM_WIDTH ? SMALL_LAYOUT : MEDIUM_LAYOUT;
+/** textInset keeps the affirmation clear of the moon, and lineCount keeps it above the ridge. */
+export function getWidgetLayout(width, height) {
+  const layout = width < MIN_MEDIUM_WIDTH ? SMALL_LAYOUT : MEDIUM_LAYOUT;
+  const lineHeight = layout.fontSize * 1.2;
+  const lineCount = Math.max(1, Math.floor((height - FIXED_HEIGHT) / lineHeight));
+  return { ...layout, lineHeight, lineCount };
 }
 
 /** Returns an SVG document with the sky, moon, ridges, lake and play symbol. */
 export function drawWidgetArt({ width, height, theme }) {
-  const { moonRadius } = getWidgetLayout(width);
+  const { moonRadius } = getWidgetLayout(width, height);
   const moonX = width - WIDGET_PADDING - moonRadius;
   const moonY = WIDGET_PADDING + moonRadius;
   const horizonY = height - LAKE_HEIGHT;

@@ -61,6 +61,12 @@ test('revoked access turns the toggle off on the next open', async () => {
   expect(screen.getByText(DENIAL_MESSAGE)).toBeOnTheScreen();
 });
 
+test('revoked access is announced on Today', async () => {
+  const services = createTestServices({ healthSink: createFakeHealthSink({ isPermitted: false }) });
+  await launchOnboardedApp({ settings: { healthSync: true } }, services);
+  expect(screen.getByText(`Health sync is off. ${DENIAL_MESSAGE}`)).toBeOnTheScreen();
+});
+
 test('turning sync on sends earlier sessions', async () => {
   const { healthSink } = await openProfile({}, { sessionLogs: [createSessionLog()] });
   await pressControl(SWITCH_NAME, 'switch');
@@ -79,7 +85,7 @@ test('the opt-in during onboarding applies to the first mood', async () => {
 
 test('the row does not promise moods where the system has no mood records', async () => {
   await openProfile({ supportsMoods: false });
-  expect(screen.getByText('Saves your mindful minutes')).toBeOnTheScreen();
+  expect(screen.getByText('Saves mindful minutes')).toBeOnTheScreen();
 });
 
 test('the option is not offered where Apple Health does not exist', async () => {

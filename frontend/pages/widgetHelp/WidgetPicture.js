@@ -13,7 +13,7 @@ import {
 /** A picture of the widget with content from buildWidgetContent. Its text does not scale. */
 export function WidgetPicture({ content, width, height }) {
   const theme = content.themes[useColorScheme() === 'dark' ? 'dark' : 'light'];
-  const { fontSize, lineCount, textInset } = getWidgetLayout(width);
+  const { fontSize, lineHeight, lineCount, textInset } = getWidgetLayout(width, height);
   return (
     <View style={[styles.widget, { width, height, backgroundColor: theme.sky[0] }]}>
       <SvgXml xml={drawWidgetArt({ width, height, theme })} style={StyleSheet.absoluteFill} />
@@ -25,7 +25,7 @@ export function WidgetPicture({ content, width, height }) {
           color={theme.text}
           numberOfLines={lineCount}
           allowFontScaling={false}
-          style={{ fontSize, lineHeight: fontSize * 1.2 }}
+          style={{ fontSize, lineHeight }}
         >
           {content.affirmation}
         </AppText>
