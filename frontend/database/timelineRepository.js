@@ -9,7 +9,8 @@ import { buildTagIdsSql } from './entryTags';
 import { buildConditions, joinPredicates, JOURNAL, MOOD } from './timelineFilters';
 
 export const PREVIEW_LENGTH = 160;
-const MATCH_CONTEXT_LENGTH = 24;
+const MATCH_CONTEXT_LENGTH = 28;
+const MAX_CUT_WORD_LENGTH = 12;
 
 // Merging needs the next row of both tables, so a table without one would be scanned to its end.
 // Reading in growing date windows bounds that scan.
@@ -22,9 +23,11 @@ const FIRST_PAGE_CURSOR = { localDate: '9999-12-31', createdAt: 0, sortId: '' };
  */
 function buildExcerptSql(alias, column) {
   const text = `${alias}.${column}`;
+  const wordStart = `start + instr(substr(${text}, start, ${MAX_CUT_WORD_LENGTH}), ' ')`;
   return `(
     SELECT iif(start > 1 AND start + ${MATCH_CONTEXT_LENGTH} <= length(${text}),
-      '…' || substr(${text}, start, ${PREVIEW_LENGTH}), substr(${text}, 1, ${PREVIEW_LENGTH}))
+      '…' || substr(${text}, ${wordStart}, ${PREVIEW_LENGTH}),
+      substr(${text}, 1, ${PREVIEW_LENGTH}))
     FROM (SELECT instr(${alias}.search_text, ?) - ${MATCH_CONTEXT_LENGTH} AS start))`;
 }
 

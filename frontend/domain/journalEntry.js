@@ -47,11 +47,11 @@ function countExcessCharacters(text, maxLength) {
 export function describeExcess({ title, body }) {
   const titleExcess = countExcessCharacters(title, MAX_TITLE_LENGTH);
   if (titleExcess > 0) {
-    return `The title is ${formatCount(titleExcess, 'character')} too long. Shorten it to save.`;
+    return `The title is ${formatCount(titleExcess, 'character')} over the limit.`;
   }
   const bodyExcess = countExcessCharacters(body, MAX_BODY_LENGTH);
   if (bodyExcess > 0) {
-    return `This entry is ${formatCount(bodyExcess, 'character')} too long. Shorten it to save.`;
+    return `${formatCount(bodyExcess, 'character')} over the limit. Trim it to save.`;
   }
   return null;
 }

@@ -35,6 +35,7 @@ export async function loadJournalForm(connection, entryId, unsavedForm) {
 
 /** Resolves to the codes of the badges that the entry unlocks. */
 async function saveJournalForm(connection, services, entryId, unsavedForm) {
+  validateJournalForm(unsavedForm);
   const { savedEntry, moodEntry, form } = await loadJournalForm(connection, entryId, unsavedForm);
   const moment = services.clock.getMoment();
   const entry = buildJournalEntry({ id: entryId, form, savedEntry, moment });
@@ -108,7 +109,6 @@ export function createJournalFormStore({ database, services, events, draftWriter
 
     /** Resolves to the codes of new badges. On rejection the form and the database are unchanged. */
     async saveEntry() {
-      validateJournalForm(get().form);
       const newBadgeCodes = await draftWriter.finishDraft(draftId, (connection) =>
         saveJournalForm(connection, services, entryId, get().form),
       );

@@ -76,10 +76,10 @@ test('a row carries only the start of the body', async () => {
   expect(row.preview).toBe('a'.repeat(PREVIEW_LENGTH));
 });
 
-test('the preview of a search result starts near the match', async () => {
+test('the preview of a search result starts at a word near the match', async () => {
   const body = `${'Some café words. '.repeat(500)}Then a heron landed.`;
   const [row] = await searchRecords({ journalEntries: [createJournalEntry({ body })] }, 'heron');
-  expect(row.preview).toMatch(/^….{0,30}heron landed\.$/);
+  expect(row.preview).toBe('…Some café words. Then a heron landed.');
 });
 
 test('the preview of a pair is the note when only the note matches', async () => {

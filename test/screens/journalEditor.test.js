@@ -202,7 +202,7 @@ test('rule 15: text past 20,000 characters is kept, shows the excess and blocks 
   const body = 'a'.repeat(20_123);
   await startEntry(body);
   expect(screen.getByLabelText('Entry text')).toHaveDisplayValue(body);
-  expect(screen.getByRole('alert')).toHaveTextContent(/123 characters too long/);
+  expect(screen.getByRole('alert')).toHaveTextContent(/123 characters over the limit/);
   expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
 });
 
@@ -216,7 +216,7 @@ test('rule 15: 20,000 emoji fit', async () => {
 test('a title past 200 characters blocks Save', async () => {
   await startEntry('Body');
   typeText('Title', 'a'.repeat(201));
-  expect(screen.getByRole('alert')).toHaveTextContent(/title is 1 character too long/);
+  expect(screen.getByRole('alert')).toHaveTextContent(/title is 1 character over the limit/);
   expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
 });
 

@@ -6,10 +6,10 @@ import { useDateFormatter } from '../../components/hooks/useDateFormatter';
 import { useReloadWhenStale } from '../../components/hooks/useReloadWhenStale';
 import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
+import { TimelineList } from '../../components/timeline/TimelineList';
 import { useJournalStore } from '../../stores/journalStore';
 import { useTagStore } from '../../stores/tagStore';
 import { useTodayStore } from '../../stores/todayStore';
-import { TimelineList } from '../journal/TimelineList';
 
 function FilteredTimeline({ localDate, tagId, emptyState }) {
   const createFilteredTimeline = useJournalStore((state) => state.createFilteredTimeline);

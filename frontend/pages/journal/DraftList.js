@@ -4,11 +4,11 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { ErrorText } from '../../components/ErrorText';
 import { Icon } from '../../components/Icon';
+import { SectionHeading } from '../../components/timeline/TimelineList';
 import { findPrompt } from '../../content/catalog';
 import { collapseWhitespace } from '../../domain/timeline';
 import { useColors } from '../../styles/theme';
 import { SPACING } from '../../styles/tokens';
-import { SectionHeading } from './TimelineList';
 
 function DraftCard({ draft }) {
   const navigation = useNavigation();

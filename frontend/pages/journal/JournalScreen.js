@@ -6,10 +6,10 @@ import { EmptyState } from '../../components/EmptyState';
 import { useReloadWhenStale } from '../../components/hooks/useReloadWhenStale';
 import { Screen } from '../../components/Screen';
 import { TabHeader } from '../../components/TabHeader';
+import { TimelineList } from '../../components/timeline/TimelineList';
 import { useJournalStore } from '../../stores/journalStore';
 import { DraftList } from './DraftList';
 import { SearchField } from './SearchField';
-import { TimelineList } from './TimelineList';
 
 export function JournalScreen({ navigation }) {
   // query is left out, so that a keystroke renders the list only when its results arrive.

@@ -53,16 +53,16 @@ export function EntryFields() {
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, padding: 0, paddingTop: 6 },
+  card: { flexGrow: 1, paddingHorizontal: 0, paddingTop: 6 },
   // The caret shows the focus.
   input: { paddingHorizontal: SPACING.card, outlineStyle: 'solid', outlineWidth: 0 },
   title: { minHeight: MIN_TARGET_SIZE, fontFamily: TYPOGRAPHY.heading.fontFamily, fontSize: 18 },
   body: {
     ...TYPOGRAPHY.body,
     flexGrow: 1,
-    minHeight: 168,
+    minHeight: 152,
     paddingTop: 2,
-    paddingBottom: SPACING.card,
+    paddingBottom: 0,
     textAlignVertical: 'top',
   },
 });

@@ -14,7 +14,7 @@ export function MoodSummary({ moodEntry, actionLabel, onPress, children }) {
   const todayDate = useTodayStore((state) => state.moment.localDate);
   const { mood, score, emotions, localDate, localTime } = moodEntry;
   const title = [MOOD_LABELS[mood], formatEmotions(emotions)].filter(Boolean).join(' · ');
-  const details = `${formatRelativeDate(localDate, todayDate)}, ${formatTime(localTime)} · Score ${score}`;
+  const details = `${formatRelativeDate(localDate, todayDate)}, ${formatTime(localTime)} · Score\u00a0${score}`;
   return (
     <Touchable label={`${actionLabel}: ${title}. ${details}`} onPress={onPress} style={styles.row}>
       <MoodFace mood={mood} size={44} />

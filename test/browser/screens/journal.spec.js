@@ -72,3 +72,29 @@ test('a saved entry', async ({ page }) => {
   await pressControl(page, 'Delete entry');
   await checkScreen(page, 'editor-delete');
 });
+
+test('the entries of a day and of a tag', async ({ page }) => {
+  await openPreview(page, { sample: 'two-weeks' });
+  await pressControl(page, 'Insights', 'tab');
+  await page.getByRole('button', { name: /^Saturday,? 9 January/ }).click();
+  await expect(page.getByText('Mood check-in').first()).toBeVisible();
+  await checkScreen(page, 'entries-day', { isDense: true });
+
+  await pressControl(page, 'Back');
+  await page.getByRole('button', { name: /^Walk[,:]/ }).click();
+  await expect(page.getByText('Mood check-in').first()).toBeVisible();
+  await checkScreen(page, 'entries-tag');
+});
+
+test('the badge for the tenth entry', async ({ page }) => {
+  await openPreview(page);
+  await completeOnboarding(page);
+  await pressControl(page, 'Journal', 'tab');
+  for (let entryNumber = 1; entryNumber <= 10; entryNumber += 1) {
+    await pressControl(page, 'Write');
+    await page.getByLabel('Entry text').fill(`Day ${entryNumber} of keeping it simple.`);
+    await pressControl(page, 'Save');
+  }
+  await expect(page.getByText('New badge')).toBeVisible();
+  await checkScreen(page, 'editor-badge');
+});

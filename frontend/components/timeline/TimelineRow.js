@@ -1,17 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { Card } from '../../components/Card';
-import { useDateFormatter } from '../../components/hooks/useDateFormatter';
-import { Icon } from '../../components/Icon';
-import { MoodFace } from '../../components/MoodFace';
-import { Touchable } from '../../components/Touchable';
 import { findPrompt } from '../../content/catalog';
 import { MOOD_LABELS } from '../../domain/mood';
 import { useTagStore } from '../../stores/tagStore';
 import { useColors } from '../../styles/theme';
 import { MIN_TARGET_SIZE, SPACING } from '../../styles/tokens';
+import { AppText } from '../AppText';
+import { Card } from '../Card';
+import { useDateFormatter } from '../hooks/useDateFormatter';
+import { Icon } from '../Icon';
+import { MoodFace } from '../MoodFace';
+import { Touchable } from '../Touchable';
 import { HighlightedText } from './HighlightedText';
 
 const FACE_SIZE = 40;

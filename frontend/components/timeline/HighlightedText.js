@@ -1,7 +1,7 @@
 import { StyleSheet, Text } from 'react-native';
-import { AppText } from '../../components/AppText';
 import { splitByMatches } from '../../domain/timeline';
 import { useColors } from '../../styles/theme';
+import { AppText } from '../AppText';
 
 /** An AppText that marks the occurrences of searchTerms in text. */
 export function HighlightedText({ text, searchTerms = [], ...props }) {

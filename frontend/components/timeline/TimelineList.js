@@ -1,14 +1,14 @@
 import { useEffect, useRef } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
-import { ErrorState } from '../../components/ErrorState';
-import { ErrorText } from '../../components/ErrorText';
-import { useDateFormatter } from '../../components/hooks/useDateFormatter';
-import { LoadingState } from '../../components/LoadingState';
 import { describeError } from '../../domain/errors';
 import { useTodayStore } from '../../stores/todayStore';
 import { COACH_BUTTON_CLEARANCE, SPACING } from '../../styles/tokens';
+import { AppText } from '../AppText';
+import { Button } from '../Button';
+import { ErrorState } from '../ErrorState';
+import { ErrorText } from '../ErrorText';
+import { useDateFormatter } from '../hooks/useDateFormatter';
+import { LoadingState } from '../LoadingState';
 import { TimelineRow } from './TimelineRow';
 
 export function SectionHeading({ children }) {
