@@ -26,7 +26,7 @@ function weighMoodChange({ summary }) {
   const change = summary.averageMoodChange;
   if (Math.abs(change) < MIN_CLEAR_MOOD_CHANGE) return null;
   const weight = WEIGHTS.moodChange * (1 + Math.abs(change));
-  return change > 0 ? { weight, reason: 'You often feel better after' } : { weight: -weight };
+  return change > 0 ? { weight, reason: 'Goes with better moods' } : { weight: -weight };
 }
 
 function weighLatestMood({ session, latestMood }) {

@@ -44,7 +44,7 @@ test('a session that goes with a better mood outweighs the time of day', () => {
   const sessionSummaries = [createSummary('hypnosis', { pairCount: 3, averageMoodChange: 1 })];
   expect(getSuggestion('08:00', { sessionSummaries })).toEqual({
     id: 'hypnosis',
-    reason: 'You often feel better after',
+    reason: 'Goes with better moods',
   });
 });
 

@@ -7,6 +7,16 @@ const {
   pressControl,
 } = require('../support/preview');
 
+const TOPICS_BY_SCREENSHOT_NAME = {
+  insights: 'Mood',
+  'insights-tags': 'Tags',
+  'insights-sessions': 'What helps you',
+  'insights-minutes': 'Mindful minutes',
+  'insights-patterns': 'Practice days',
+  'insights-calendar': 'Mood calendar',
+  'insights-badges': 'Badges',
+};
+
 async function openInsights(page) {
   await pressControl(page, 'Insights', 'tab');
   await expect(page.getByText('Badges', { exact: true })).toBeVisible();
@@ -42,22 +52,18 @@ test('Insights with one mood', async ({ page }) => {
   await checkScreen(page, 'insights-pending');
 });
 
-test('Insights with a history', async ({ page }) => {
-  await openPreview(page, { sample: 'three-months' });
-  await openInsights(page);
-  await checkScreen(page, 'insights', { isDense: true });
-  const topicsByName = {
-    tags: 'Tags',
-    minutes: 'Mindful minutes',
-    patterns: 'Practice days',
-    sessions: 'What helps you',
-    calendar: 'Mood calendar',
-    badges: 'Badges',
-  };
-  for (const [name, topic] of Object.entries(topicsByName)) {
+for (const [name, topic] of Object.entries(TOPICS_BY_SCREENSHOT_NAME)) {
+  test(`Insights with a history: ${topic}`, async ({ page }) => {
+    await openPreview(page, { sample: 'three-months' });
+    await openInsights(page);
     await scrollToCard(page, topic);
-    await checkScreen(page, `insights-${name}`, { isDense: true });
-  }
+    await checkScreen(page, name, { isDense: true });
+  });
+}
+
+test('the sheet of a badge', async ({ page }) => {
+  await openPreview(page, { sample: 'two-weeks' });
+  await openInsights(page);
   await pressControl(page, 'First session, Earned');
   await checkScreen(page, 'insights-badge-sheet');
 });
