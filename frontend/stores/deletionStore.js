@@ -15,6 +15,8 @@ export function createDeletionStore({ database, services, events, stores }) {
         await deleteAllRecords(database);
         await purgeDeletedBytes(database);
       } catch (cause) {
+        // The stores have dropped their state, and must load whatever remains.
+        await events.emit('recordsChanged');
         throw new UserFacingError('We couldn’t delete everything. Please try again.', { cause });
       }
       await stores.settings.getState().loadSettings();
