@@ -45,4 +45,9 @@ const services = {
 
 // Detaches inactive screens, as on a phone. In a browser they would stay focusable.
 enableScreens();
+// A phone's multiline fields grow with their text, and its fields have no outline.
+document.head.insertAdjacentHTML(
+  'beforeend',
+  '<style>textarea { field-sizing: content } input, textarea { outline: none }</style>',
+);
 registerRootComponent(() => <App services={services} />);

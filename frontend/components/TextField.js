@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { useColors } from '../styles/theme';
 import { CARD_RADIUS, TYPOGRAPHY } from '../styles/tokens';
@@ -7,12 +8,14 @@ import { Icon } from './Icon';
 /** label is the accessible name. error is shown below the field, and trailing inside it. */
 export function TextField({ label, error, icon, trailing, style, inputStyle, ...props }) {
   const colors = useColors();
+  const [isFocused, setIsFocused] = useState(false);
+  const validBorderColor = isFocused ? colors.primary : colors.border;
   return (
     <View style={[styles.container, style]}>
       <View
         style={[
           styles.frame,
-          { backgroundColor: colors.card, borderColor: error ? colors.danger : colors.border },
+          { backgroundColor: colors.card, borderColor: error ? colors.danger : validBorderColor },
         ]}
       >
         {icon && (
@@ -24,6 +27,8 @@ export function TextField({ label, error, icon, trailing, style, inputStyle, ...
           aria-label={label}
           placeholderTextColor={colors.textMuted}
           maxFontSizeMultiplier={2}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
           style={[
             styles.input,
             props.multiline && styles.multiline,
@@ -49,7 +54,6 @@ const styles = StyleSheet.create({
     minHeight: 48,
     paddingHorizontal: 16,
     paddingVertical: 12,
-    borderRadius: CARD_RADIUS,
     fontFamily: TYPOGRAPHY.body.fontFamily,
     fontSize: TYPOGRAPHY.body.fontSize,
   },

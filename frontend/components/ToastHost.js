@@ -29,5 +29,10 @@ export function ToastHost() {
 }
 
 const styles = StyleSheet.create({
-  toast: { marginHorizontal: SPACING.screen, padding: SPACING.card, borderRadius: CARD_RADIUS },
+  toast: {
+    alignSelf: 'stretch',
+    marginHorizontal: SPACING.screen,
+    padding: SPACING.card,
+    borderRadius: CARD_RADIUS,
+  },
 });
