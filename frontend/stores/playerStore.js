@@ -135,6 +135,7 @@ export function createPlayerStore({ database, services, events }) {
 
     /** After a failure, loads the track again at the same position. */
     async resumeSession() {
+      if (!get().sessionId) return;
       if (get().hasFailed) return startAudio();
       try {
         set({ isPlaying: true });

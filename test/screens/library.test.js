@@ -95,3 +95,10 @@ test('favorites that fail to load offer a retry instead of an empty list', async
   await pressControl('Try again');
   expect(screen.getByText('No favorite meditations')).toBeOnTheScreen();
 });
+
+test('a prompt opens the Journal Editor with the prompt attached', async () => {
+  await openLibrary('Prompts');
+  await pressControl(PROMPTS[0].text);
+  expect(screen.getByRole('button', { name: 'Save' })).toBeOnTheScreen();
+  expect(screen.getByText(PROMPTS[0].text)).toBeOnTheScreen();
+});

@@ -1,6 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
-import { SESSIONS } from '../../frontend/content/catalog';
+import CAPTIONS from '../../frontend/content/captions.json';
+import { RESET_SESSION_ID, SESSIONS } from '../../frontend/content/catalog';
+import { PlayerScreen } from '../../frontend/pages/player/PlayerScreen';
 import {
   advanceTimers,
   launchOnboardedApp,
@@ -130,7 +132,6 @@ test('rule 9: an interruption keeps the position and can be resumed', async () =
 test('rule 9: a launch after a killed session starts no audio', async () => {
   const services = await startReset();
   await playAudio(services, 90);
-  act(() => services.audio.stopTrack());
   await restartApp(services);
   expect(services.audio.getMusicPlayer()).toBeUndefined();
 });
@@ -162,6 +163,21 @@ test('"Log mood" leaves the Player for Mood Entry', async () => {
   expect(screen.queryByLabelText('Close player', { includeHiddenElements: true })).toBeNull();
 });
 
+test('a session that ends under its transcript shows its completion', async () => {
+  const services = await startReset();
+  await pressControl('Transcript');
+  await playAudio(services, 300);
+  expect(screen.getByLabelText('5 mindful minutes')).toBeOnTheScreen();
+});
+
+test('an unknown session id offers the Library', async () => {
+  await startReset();
+  const { navigation } = screen.UNSAFE_getByType(PlayerScreen).props;
+  act(() => navigation.setParams({ sessionId: 'unknown' }));
+  await pressControl('Open the Library');
+  expect(screen.getByRole('heading', { name: 'Library' })).toBeOnTheScreen();
+});
+
 describe('confetti', () => {
   beforeEach(() => AccessibilityInfo.isReduceMotionEnabled.mockResolvedValue(false));
 
@@ -182,6 +198,18 @@ describe('confetti', () => {
   });
 });
 
+test('the sentence being spoken is captioned', async () => {
+  const { startSec, text } = CAPTIONS[RESET_SESSION_ID][3];
+  await playAudio(await startReset(), startSec + 0.5);
+  expect(screen.getByText(text)).toBeOnTheScreen();
+});
+
+test('the transcript includes the last sentence from the start', async () => {
+  await startReset();
+  await pressControl('Transcript');
+  expect(screen.getByText(CAPTIONS[RESET_SESSION_ID].at(-1).text)).toBeOnTheScreen();
+});
+
 test.each(['hypnosis', 'subliminal'])(
   'rule 28: a %s session warns against driving',
   async (kind) => {
@@ -197,6 +225,13 @@ test('acceptance check 11: the voice slider stops at 15%', async () => {
   await advanceTimers();
   expect(screen.getByText('15%')).toBeOnTheScreen();
   expect(services.audio.getVoicePlayer().volume).toBe(0.15);
+});
+
+test('a subliminal track lists each affirmation once', async () => {
+  const session = findSessionOfKind('subliminal');
+  await startSession(session);
+  await pressControl('Affirmations');
+  expect(screen.getAllByText(CAPTIONS[session.id].at(-1).text)).toHaveLength(1);
 });
 
 test('the unguided timer counts as a session, without a JavaScript timer firing', async () => {

@@ -5,20 +5,11 @@ import { PALETTE } from '../../styles/tokens';
 
 const SEEK_STEP_SEC = 15;
 
-export function PlaybackControls({ sessionId }) {
-  const isActive = usePlayerStore((state) => state.sessionId === sessionId);
+export function PlaybackControls() {
   const isPlaying = usePlayerStore((state) => state.isPlaying);
-  const openSession = usePlayerStore((state) => state.openSession);
   const pauseSession = usePlayerStore((state) => state.pauseSession);
   const resumeSession = usePlayerStore((state) => state.resumeSession);
   const seekBy = usePlayerStore((state) => state.seekBy);
-
-  function togglePlayback() {
-    // A Player that a link opened above this one has ended this session.
-    if (!isActive) openSession(sessionId);
-    else if (isPlaying) pauseSession();
-    else resumeSession();
-  }
 
   return (
     <View style={styles.row}>
@@ -35,7 +26,7 @@ export function PlaybackControls({ sessionId }) {
         icon={isPlaying ? 'pause' : 'play'}
         iconSize={42}
         color={PALETTE.navy}
-        onPress={togglePlayback}
+        onPress={isPlaying ? pauseSession : resumeSession}
         style={styles.playButton}
       />
       <IconButton

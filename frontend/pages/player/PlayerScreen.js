@@ -3,12 +3,13 @@ import { useEffect, useState } from 'react';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen, ScreenScrollView } from '../../components/Screen';
+import { Sheet } from '../../components/Sheet';
 import { StackHeader } from '../../components/StackHeader';
 import { findSession } from '../../content/catalog';
 import { usePlayerStore } from '../../stores/playerStore';
-import { CompletionSheet } from './CompletionSheet';
+import { Completion, CompletionConfetti, getCompletionTitle } from './Completion';
 import { SessionPlayer } from './SessionPlayer';
-import { TranscriptSheet } from './TranscriptSheet';
+import { getTranscriptTitle, Transcript } from './Transcript';
 
 function SessionNotFound({ onOpenLibrary }) {
   return (
@@ -34,7 +35,7 @@ export function PlayerScreen({ navigation, route: { params } }) {
   const isSessionCounted = usePlayerStore((state) => state.isSessionCounted);
   const endSession = usePlayerStore((state) => state.endSession);
   const closePlayer = usePlayerStore((state) => state.closePlayer);
-  const [isTranscriptOpen, setIsTranscriptOpen] = useState(false);
+  const [transcriptSessionId, setTranscriptSessionId] = useState(null);
 
   // Depends on params, not on the id: a link to a session that has just ended starts it again.
   useEffect(() => {
@@ -60,13 +61,38 @@ export function PlayerScreen({ navigation, route: { params } }) {
       <SessionNotFound onOpenLibrary={() => navigation.popTo('Tabs', { screen: 'Library' })} />
     );
   }
+
+  // Both contents use one Sheet element. A session can end while its transcript is open, and iOS
+  // cannot present a modal while it dismisses another.
+  function renderSheet() {
+    if (completion) {
+      const goBack = () => navigation.goBack();
+      return (
+        <Sheet
+          title={getCompletionTitle(completion)}
+          onClose={goBack}
+          overlay={<CompletionConfetti completion={completion} />}
+        >
+          <Completion completion={completion} onClose={goBack} />
+        </Sheet>
+      );
+    }
+    if (transcriptSessionId !== session.id) return null;
+    const closeTranscript = () => setTranscriptSessionId(null);
+    return (
+      <Sheet title={getTranscriptTitle(session)} onClose={closeTranscript}>
+        <Transcript session={session} onClose={closeTranscript} />
+      </Sheet>
+    );
+  }
+
   return (
     <>
-      <SessionPlayer session={session} onOpenTranscript={() => setIsTranscriptOpen(true)} />
-      {isFocused && completion && <CompletionSheet completion={completion} />}
-      {isFocused && !completion && isTranscriptOpen && (
-        <TranscriptSheet session={session} onClose={() => setIsTranscriptOpen(false)} />
-      )}
+      <SessionPlayer
+        session={session}
+        onOpenTranscript={() => setTranscriptSessionId(session.id)}
+      />
+      {isFocused && renderSheet()}
     </>
   );
 }

@@ -15,12 +15,12 @@ import { MIN_TARGET_SIZE, PALETTE, SKY_COLORS, SPACING } from '../../styles/toke
 import { Caption } from './Caption';
 import { PlaybackControls } from './PlaybackControls';
 import { SessionDial } from './SessionDial';
-import { getTranscriptTitle } from './TranscriptSheet';
+import { getTranscriptTitle } from './Transcript';
 import { VoiceLevelSlider } from './VoiceLevelSlider';
 
 const DROWSY_KINDS = ['hypnosis', 'subliminal'];
 // The height that the title, caption and controls need at the default text size.
-const LAKE_HEIGHTS = { meditation: 320, timer: 300, hypnosis: 345, subliminal: 385 };
+const LAKE_HEIGHTS = { meditation: 305, timer: 305, hypnosis: 325, subliminal: 385 };
 const MIN_SKY_HEIGHT = 196;
 const MAX_RING_SIZE = 252;
 
@@ -99,7 +99,7 @@ export function SessionPlayer({ session, onOpenTranscript }) {
             )}
             <Caption session={session} />
           </View>
-          <PlaybackControls sessionId={session.id} />
+          <PlaybackControls />
           {session.voiceFile && <VoiceLevelSlider />}
           <View style={styles.footer}>
             {!isTimer && (

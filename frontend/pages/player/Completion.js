@@ -5,7 +5,6 @@ import { Confetti } from '../../components/Confetti';
 import { ErrorText } from '../../components/ErrorText';
 import { useAction } from '../../components/hooks/useAction';
 import { NewBadges } from '../../components/NewBadges';
-import { Sheet } from '../../components/Sheet';
 import { StatTile, StatTileRow } from '../../components/StatTile';
 import { findSession } from '../../content/catalog';
 import { describeError } from '../../domain/errors';
@@ -51,30 +50,33 @@ function SessionSummary({ completion: { sessionLog, streak, newBadgeCodes } }) {
   );
 }
 
-export function CompletionSheet({ completion }) {
-  const navigation = useNavigation();
-  const { sessionLog, newBadgeCodes, error } = completion;
-  const isSleepSession = findSession(sessionLog.sessionId).focus === 'sleep';
-  const closeSheet = () => navigation.goBack();
+function isSleepSession({ sessionId }) {
+  return findSession(sessionId).focus === 'sleep';
+}
 
-  let title = isSleepSession ? 'Rest well' : 'Nicely done';
-  let content = <SessionSummary completion={completion} />;
-  if (error) {
-    title = 'We couldn’t save this session yet';
-    content = <SaveFailure error={error} />;
-  } else if (!isCountedSession(sessionLog.listenedSec)) {
-    title = 'That was a short one';
-    content = <Message>Sessions count after a minute of listening. Come back any time.</Message>;
+export function getCompletionTitle({ sessionLog, error }) {
+  if (error) return 'We couldn’t save this session yet';
+  if (!isCountedSession(sessionLog.listenedSec)) return 'That was a short one';
+  return isSleepSession(sessionLog) ? 'Rest well' : 'Nicely done';
+}
+
+export function CompletionConfetti({ completion: { sessionLog, newBadgeCodes } }) {
+  return newBadgeCodes.length > 0 && !isSleepSession(sessionLog) ? <Confetti /> : null;
+}
+
+export function Completion({ completion, onClose }) {
+  const { sessionLog, error } = completion;
+
+  function renderOutcome() {
+    if (error) return <SaveFailure error={error} />;
+    if (isCountedSession(sessionLog.listenedSec)) return <SessionSummary completion={completion} />;
+    return <Message>Sessions count after a minute of listening. Come back any time.</Message>;
   }
 
   return (
-    <Sheet
-      title={title}
-      onClose={closeSheet}
-      overlay={newBadgeCodes.length > 0 && !isSleepSession && <Confetti />}
-    >
-      {content}
-      <Button label={error ? 'Close' : 'Done'} variant="link" onPress={closeSheet} />
-    </Sheet>
+    <>
+      {renderOutcome()}
+      <Button label={error ? 'Close' : 'Done'} variant="link" onPress={onClose} />
+    </>
   );
 }

@@ -2,7 +2,6 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { Sheet } from '../../components/Sheet';
 import CAPTIONS from '../../content/captions.json';
 import { formatTrackTime, listDistinctTexts } from '../../domain/captions';
 import { SPACING } from '../../styles/tokens';
@@ -26,10 +25,10 @@ function TranscriptLines({ captions }) {
   ));
 }
 
-export function TranscriptSheet({ session, onClose }) {
+export function Transcript({ session, onClose }) {
   const Lines = session.kind === 'subliminal' ? AffirmationList : TranscriptLines;
   return (
-    <Sheet title={getTranscriptTitle(session)} onClose={onClose}>
+    <>
       <AppText color="textMuted" align="center">
         {session.description}
       </AppText>
@@ -37,7 +36,7 @@ export function TranscriptSheet({ session, onClose }) {
       <Card style={styles.card}>
         <Lines captions={CAPTIONS[session.id] ?? []} />
       </Card>
-    </Sheet>
+    </>
   );
 }
 
