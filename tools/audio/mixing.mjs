@@ -7,6 +7,7 @@ import {
   applyFades,
   createSilence,
   easeInOut,
+  normalizeRms,
   SAMPLE_RATE,
   toAmplitude,
 } from './samples.mjs';
@@ -64,11 +65,18 @@ function getDuckingGain(captions, timeSec) {
 
 /** Returns a track of the session's length with clips[index] at captions[index].startSec. */
 export async function mixVoice(session, { clips, captions }) {
-  const track = createSilence(session.durationSec);
-  clips.forEach((clip, index) => addSamples(track, clip, { startSec: captions[index].startSec }));
-  const voice = await filterSamples(await setLoudness(track, VOICE_LUFS), VOICE_GRAPH);
+  const isSleepSession = session.focus === 'sleep';
+  const dryVoice = createSilence(session.durationSec);
+  clips.forEach((clip, index) => {
+    // Short sentences come out louder, which would startle a listener who is falling asleep.
+    const samples = isSleepSession ? normalizeRms(clip, VOICE_LUFS) : clip;
+    addSamples(dryVoice, samples, { startSec: captions[index].startSec });
+  });
+  // afir drops its last partial block, so its output is copied into a track of the exact length.
+  const voice = createSilence(session.durationSec);
+  addSamples(voice, await filterSamples(await setLoudness(dryVoice, VOICE_LUFS), VOICE_GRAPH));
   await setLoudness(voice, VOICE_LUFS);
-  if (session.focus !== 'sleep') return voice;
+  if (!isSleepSession) return voice;
   // The voice recedes during the second half.
   return applyEnvelope(voice, (timeSec) =>
     toAmplitude(SLEEP_VOICE_DECLINE_DB * easeInOut((2 * timeSec) / session.durationSec - 1)),

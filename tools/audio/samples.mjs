@@ -58,10 +58,10 @@ export function applyFades(samples, { fadeInSec, fadeOutSec }) {
   );
 }
 
-/** Scales samples in place to an RMS level of 1, so that gains compare between sources. */
-export function normalizeRms(samples) {
+/** Scales samples in place to an RMS level of levelDb, so that gains compare between sources. */
+export function normalizeRms(samples, levelDb = 0) {
   let energy = 0;
   for (let index = 0; index < samples.length; index += 1) energy += samples[index] ** 2;
-  const gain = Math.sqrt(samples.length / energy);
+  const gain = toAmplitude(levelDb) * Math.sqrt(samples.length / energy);
   return applyEnvelope(samples, () => gain);
 }
