@@ -10,6 +10,10 @@ const ZERO_CODE_POINTS = [...'٠۰०০๐၀'].map((zero) => zero.codePointAt(
 // A spreadsheet can append midnight to a date.
 const YEAR_FIRST_DATE = /^(\d{4})[-/.] ?(\d\d?)[-/.] ?(\d\d?)\.?(?:[ T]0?0:00\S*)?$/;
 const YEAR_LAST_DATE = /^(\d\d?)([-/.]) ?(\d\d?)[-/.] ?(\d{4}|\d\d)\.?(?: 0?0:00\S*)?$/;
+const NAMED_MONTH_DATE = /^(?:(\d\d?)[ -])?([a-z]{3})[a-z]*\.?(?: (\d\d?),)?[ -](\d{4})$/i;
+const MONTH_NAMES = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
+// A count of days since 1900 or 1904, depending on the spreadsheet.
+const SERIAL_DATE = /^\d{5}$/;
 const MIN_YEAR = 1900;
 const MAX_YEAR = 2100;
 
@@ -79,10 +83,17 @@ export function parseTime(text) {
   return `${padNumber((hour % 12) + hourOffset)}:${minuteText}`;
 }
 
-function createLocalDate(year, month, day) {
+function createLocalDate(yearText, month, day) {
+  const year = Number(yearText.padStart(4, '20'));
   const localDate = `${year}-${padNumber(month)}-${padNumber(day)}`;
   const isCalendarDate = new Date(parseAsUtc(localDate)).getUTCDate() === Number(day);
   return isCalendarDate && year >= MIN_YEAR && year <= MAX_YEAR ? localDate : null;
+}
+
+function createAmbiguousDateError(dateText) {
+  return new UserFacingError(
+    `The dates in this file are ambiguous: “${dateText}” can be read in more than one way. A spreadsheet probably changed them. Please choose the original export from Daylio.`,
+  );
 }
 
 /** Only a dotted date or a number above 12 shows the order, and all dates must agree on it. */
@@ -92,26 +103,38 @@ function detectDayFirst(dateTexts) {
   const isDayFirst = matches.some(([, first, separator]) => first > 12 || separator === '.');
   const isMonthFirst = matches.some(([, , , second]) => second > 12);
   // In 21/09/20, the year could also come first.
-  const hasShortYear = matches.some(([, , , , year]) => year.length === 2);
-  if (isDayFirst !== isMonthFirst && !hasShortYear) return isDayFirst;
-  throw new UserFacingError(
-    `The dates in this file are ambiguous: “${matches[0][0]}” can be read in more than one way. A spreadsheet probably changed them. Please choose the original export from Daylio.`,
-  );
+  const canBeYearFirst = isDayFirst && matches.some(([, , , , year]) => year.length === 2);
+  if (isDayFirst === isMonthFirst || canBeYearFirst) throw createAmbiguousDateError(matches[0][0]);
+  return isDayFirst;
+}
+
+const getMonthNumber = (name) => MONTH_NAMES.indexOf(name.toLowerCase()) + 1;
+
+/** Returns [year, month, day], or null if text has no known form. */
+function splitDate(text, isDayFirst) {
+  const yearFirstMatch = YEAR_FIRST_DATE.exec(text);
+  if (yearFirstMatch) return yearFirstMatch.slice(1);
+  const yearLastMatch = YEAR_LAST_DATE.exec(text);
+  if (yearLastMatch) {
+    const [, first, , second, year] = yearLastMatch;
+    return isDayFirst ? [year, second, first] : [year, first, second];
+  }
+  const namedMonthMatch = NAMED_MONTH_DATE.exec(text);
+  if (!namedMonthMatch) return null;
+  const [, dayBefore, monthName, dayAfter, year] = namedMonthMatch;
+  return [year, getMonthNumber(monthName), dayBefore ?? dayAfter];
 }
 
 /**
  * Takes all the dates of a file and returns parseDate(text), which returns "YYYY-MM-DD" or null.
- * Throws a UserFacingError if the order of day and month is ambiguous.
+ * Throws a UserFacingError if the dates are ambiguous.
  */
 export function createDateParser(dateTexts) {
+  const serialDates = dateTexts.filter((text) => SERIAL_DATE.test(text));
+  if (serialDates.length > dateTexts.length / 2) throw createAmbiguousDateError(serialDates[0]);
   const isDayFirst = detectDayFirst(dateTexts);
   return function parseDate(text) {
-    const normalizedText = normalizeText(text);
-    const yearFirstMatch = YEAR_FIRST_DATE.exec(normalizedText);
-    if (yearFirstMatch) return createLocalDate(...yearFirstMatch.slice(1));
-    const yearLastMatch = YEAR_LAST_DATE.exec(normalizedText);
-    if (!yearLastMatch) return null;
-    const [, first, , second, year] = yearLastMatch;
-    return isDayFirst ? createLocalDate(year, second, first) : createLocalDate(year, first, second);
+    const parts = splitDate(normalizeText(text), isDayFirst);
+    return parts && createLocalDate(...parts);
   };
 }

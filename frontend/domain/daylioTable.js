@@ -5,7 +5,7 @@ import { UserFacingError } from './errors';
 const DELIMITERS = [',', ';', '\t', '|'];
 const REQUIRED_COLUMNS = ['full_date', 'time', 'mood'];
 // A spreadsheet can add a title or a "sep=" line above the header.
-const MAX_HEADER_LINE_NUMBER = 20;
+const HEADER_SEARCH_LENGTH = 2000;
 
 function parseCsv(text, delimiter) {
   return Papa.parse(text, { delimiter, newline: '\n' });
@@ -15,7 +15,7 @@ const isBlank = (field) => field.trim() === '';
 
 function* listHeaderCandidates(text) {
   let endIndex = 0;
-  for (const [index, line] of text.split('\n', MAX_HEADER_LINE_NUMBER).entries()) {
+  for (const [index, line] of text.slice(0, HEADER_SEARCH_LENGTH).split('\n').entries()) {
     endIndex += line.length + 1;
     for (const delimiter of DELIMITERS) {
       const fields = parseCsv(line, delimiter).data[0] ?? [];

@@ -64,18 +64,22 @@ describe('a file saved again by a spreadsheet', () => {
   test.each([
     [['04/05/2024', '14/05/2024']],
     [['5/4/2024', '5/14/2024']],
+    [['5/4/24', '5/14/24']],
+    [['4 May 2024', '"May 14, 2024"']],
     [['04.05.2024', '14.05.2024']],
     [['2024/5/4', '2024-05-14 00:00:00']],
   ])('reads the dates %j', (dates) => {
     expect(parseDates(...dates)).toEqual(['2024-05-04', '2024-05-14']);
   });
 
-  test.each([[['04/05/2024']], [['14/05/2024', '05/14/2024']], [['14/05/24']]])(
-    'rejects the ambiguous dates %j',
-    (dates) => {
-      expect(() => parseDates(...dates)).toThrow(`ambiguous: “${dates[0]}”`);
-    },
-  );
+  test.each([
+    [['04/05/2024']],
+    [['14/05/2024', '05/14/2024']],
+    [['14/05/24']],
+    [['45426', '45427', '2024-02-30']],
+  ])('rejects the ambiguous dates %j', (dates) => {
+    expect(() => parseDates(...dates)).toThrow(`ambiguous: “${dates[0]}”`);
+  });
 });
 
 describe('times', () => {
@@ -105,6 +109,7 @@ describe('skipped rows', () => {
   test.each([
     [{ date: '2023-02-29' }, '“2023-02-29” isn’t a valid date.'],
     [{ date: '2024-13-01' }, '“2024-13-01” isn’t a valid date.'],
+    [{ date: 'May 2024' }, '“May 2024” isn’t a valid date.'],
     [{ date: '' }, 'It has no date.'],
     [{ time: '25:00' }, '“25:00” isn’t a valid time.'],
     [{ time: '9:60' }, '“9:60” isn’t a valid time.'],
