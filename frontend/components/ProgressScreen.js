@@ -27,7 +27,7 @@ export function ProgressScreen({ title, progress }) {
             <AppText variant="display">{percent}%</AppText>
           </ProgressRing>
         </View>
-        <AppText variant="title" role="heading" align="center">
+        <AppText variant="title" role="heading" align="center" style={styles.title}>
           {title}
         </AppText>
         <AppText color="textMuted" align="center">
@@ -43,7 +43,8 @@ const styles = StyleSheet.create({
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: SPACING.gap,
+    gap: 6,
     padding: SPACING.screen,
   },
+  title: { marginTop: SPACING.screen },
 });

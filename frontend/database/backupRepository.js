@@ -1,4 +1,3 @@
-import { insertMissingRows } from './batchWrite';
 import { parseJournalEntryRow, SELECT_JOURNAL_ENTRIES } from './journalRepository';
 import { parseMoodEntryRow, SELECT_MOOD_ENTRIES } from './moodRepository';
 import { parseSessionLogRow } from './sessionLogRepository';
@@ -54,6 +53,15 @@ export function listRecordsById(connection, collection, ids) {
   ]);
 }
 
+/** Returns those of records whose id is not in the collection. */
+export async function filterMissingRecords(connection, collection, records) {
+  if (records.length === 0) return [];
+  const ids = records.map((record) => record.id);
+  const storedRecords = await listRecordsById(connection, collection, ids);
+  const storedIds = new Set(storedRecords.map((record) => record.id));
+  return records.filter((record) => !storedIds.has(record.id));
+}
+
 /** Maps the importKey of each imported mood entry to its id. */
 export async function loadIdsByImportKey(connection) {
   const rows = await connection.getAllAsync(
@@ -81,16 +89,4 @@ export async function cancelHealthDeletions(connection) {
     `DELETE FROM health_deletions
      WHERE EXISTS (SELECT 1 FROM mood_entries WHERE id = mood_entry_id)`,
   );
-}
-
-export function insertChatMessages(connection, messages) {
-  const rows = messages.map((message) => ({
-    id: message.id,
-    role: message.role,
-    text: message.text,
-    created_at: message.createdAt,
-    suggested_session_ids: JSON.stringify(message.suggestedSessionIds),
-    status: message.status,
-  }));
-  return insertMissingRows(connection, 'chat_messages', rows);
 }

@@ -4,7 +4,8 @@
  */
 import { z } from 'zod';
 import { FOCUSES } from './focus';
-import { MAX_EMOTION_COUNT, MAX_GRATITUDE_COUNT, MAX_NOTE_LENGTH, MOODS } from './mood';
+import { MAX_BODY_LENGTH } from './journalEntry';
+import { MAX_EMOTION_COUNT, MAX_GRATITUDE_COUNT, MOODS } from './mood';
 import { MIN_COUNTED_SEC } from './practice';
 import { MAX_TAG_NAME_LENGTH } from './tag';
 import { countCharacters } from './text';
@@ -40,7 +41,7 @@ const RECORD_SCHEMAS = {
   journalEntries: z.object({
     ...entryFields,
     title: z.string().nullable(),
-    body: createTextSchema(MAX_NOTE_LENGTH),
+    body: createTextSchema(MAX_BODY_LENGTH),
     promptId: id.nullable(),
     moodEntryId: id.nullable(),
   }),

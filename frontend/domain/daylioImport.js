@@ -69,7 +69,7 @@ export function mapActivitiesToTagNames(entries) {
 }
 
 /** The note to store. It names in full each activity whose tag is shortened. */
-export function composeNote({ title, note, tagNames }) {
+function composeNote({ title, note, tagNames }) {
   const longActivities = tagNames.filter(isTooLongForTag);
   const activityList = longActivities.length > 0 && `Activities: ${longActivities.join(', ')}`;
   return joinParagraphs([title, note, activityList]);

@@ -3,11 +3,12 @@ import {
   addMoodLinks,
   cancelHealthDeletions,
   countRecords,
-  insertChatMessages,
+  filterMissingRecords,
   listRecordsById,
   loadIdsByImportKey,
 } from '../database/backupRepository';
 import { insertBadges } from '../database/badgeRepository';
+import { saveChatMessages } from '../database/chatRepository';
 import { insertFavorites } from '../database/favoriteRepository';
 import { saveJournalEntries } from '../database/journalRepository';
 import { saveMoodEntries } from '../database/moodRepository';
@@ -80,12 +81,13 @@ async function mergeJournalEntries(context, entries) {
 /** These records have no edits: a stored one always stays as it is. */
 async function insertImmutableRecords(connection, records) {
   const sessionLogs = records.sessionLogs.map((log) => ({ ...log, healthSynced: true }));
+  const newMessages = await filterMissingRecords(connection, 'chatMessages', records.chatMessages);
   // No request is in flight for a restored message, so it offers Retry.
-  const chatMessages = records.chatMessages.map((message) =>
+  const chatMessages = newMessages.map((message) =>
     message.status === 'pending' ? { ...message, status: 'failed' } : message,
   );
   await insertSessionLogs(connection, sessionLogs);
-  await insertChatMessages(connection, chatMessages);
+  await saveChatMessages(connection, chatMessages);
   await insertFavorites(connection, records.favorites);
   await insertBadges(connection, records.badges);
 }

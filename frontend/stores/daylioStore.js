@@ -1,5 +1,5 @@
 import { createStore } from 'zustand';
-import { listRecordsById, loadIdsByImportKey } from '../database/backupRepository';
+import { filterMissingRecords, loadIdsByImportKey } from '../database/backupRepository';
 import { saveJournalEntries } from '../database/journalRepository';
 import { saveMoodEntries } from '../database/moodRepository';
 import { listTags, saveTags } from '../database/tagRepository';
@@ -63,16 +63,6 @@ async function listNewEntries(connection, entries) {
   return removeImportedEntries(entries, (await loadIdsByImportKey(connection)).keys());
 }
 
-/** A part of a long note outlives its deleted mood entry, and may have been edited since. */
-async function saveMissingJournalEntries(connection, entries) {
-  if (entries.length === 0) return;
-  const ids = entries.map((entry) => entry.id);
-  const storedEntries = await listRecordsById(connection, 'journalEntries', ids);
-  const storedIds = new Set(storedEntries.map((entry) => entry.id));
-  const missingEntries = entries.filter((entry) => !storedIds.has(entry.id));
-  await saveJournalEntries(connection, missingEntries);
-}
-
 function getStepAfterPick(plan, moodLabels) {
   if (plan.newEntries.length === 0) return 'done';
   return moodLabels.some(({ mood }) => mood === null) ? 'map' : 'preview';
@@ -123,7 +113,9 @@ export function createDaylioStore({ database, services, events }) {
       const moodEntries = records.map((record) => record.moodEntry);
       const journalEntries = records.flatMap((record) => record.journalEntries);
       await saveMoodEntries(connection, moodEntries);
-      await saveMissingJournalEntries(connection, journalEntries);
+      // A part of a long note outlives its deleted mood entry, and may have been edited since.
+      const newParts = await filterMissingRecords(connection, 'journalEntries', journalEntries);
+      if (newParts.length > 0) await saveJournalEntries(connection, newParts);
       addProgress(batch.length);
     }
     await unlockBadges(connection, services);

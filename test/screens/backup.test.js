@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
 import { launchApp, launchOnboardedApp, openTab, pressControl, typeText } from '../support/app';
 import { readHistory } from '../support/history';
 import { pressAndFinish } from '../support/progress';
@@ -52,6 +53,15 @@ describe('Back up', () => {
     await submitPassphrase(passphrase, confirmation);
     expect(screen.getByText(message)).toBeOnTheScreen();
     expect(files.sharedFiles).toEqual([]);
+  });
+
+  test('the introduction makes room for the fields while the keyboard is open', async () => {
+    await openFromProfile('Back up');
+    const endCoordinates = { screenX: 0, screenY: 500, width: 390, height: 344 };
+    act(() => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates }));
+    expect(screen.queryByText('Keep your journal safe')).toBeNull();
+    act(() => DeviceEventEmitter.emit('keyboardDidHide', { endCoordinates }));
+    expect(screen.getByText('Keep your journal safe')).toBeOnTheScreen();
   });
 
   test('shares one dated file and shows what it holds', async () => {

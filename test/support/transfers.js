@@ -1,6 +1,6 @@
 /** Drives the backup and Daylio stores without their screens. Needs real timers. */
-import { insertChatMessages } from '../../frontend/database/backupRepository';
 import { insertBadges } from '../../frontend/database/badgeRepository';
+import { saveChatMessages } from '../../frontend/database/chatRepository';
 import { insertFavorites } from '../../frontend/database/favoriteRepository';
 import { createStores } from '../../frontend/stores/createStores';
 import { seedDatabase } from './records';
@@ -12,7 +12,7 @@ export async function seedHistory(connection, records = {}) {
   await seedDatabase(connection, records);
   await insertFavorites(connection, favorites);
   await insertBadges(connection, badges);
-  await insertChatMessages(connection, chatMessages);
+  await saveChatMessages(connection, chatMessages);
 }
 
 /** Resolves to the test services of an onboarded phone, together with its stores. */

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { AppText } from '../../components/AppText';
 import { BannerCard } from '../../components/BannerCard';
 import { Button } from '../../components/Button';
 import { RecordCountCard } from '../../components/RecordCountCard';
@@ -31,6 +32,9 @@ export function BackupResult({ result, shareAction }) {
         text="Check that it’s saved somewhere other than this phone."
       />
       <RecordCountCard title="In this backup" counts={result.counts} />
+      <AppText variant="caption" color="textMuted">
+        Drafts aren’t included until you save them.
+      </AppText>
     </StepScreen>
   );
 }

@@ -1,6 +1,5 @@
 import { useRef } from 'react';
 import { StyleSheet } from 'react-native';
-import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { InfoCard } from '../../components/InfoCard';
 import { PassphraseField } from '../../components/PassphraseField';
@@ -31,10 +30,6 @@ function PassphraseFields({ form, errors, onChange, onSubmit }) {
         onChangeText={(confirmation) => onChange({ confirmation })}
         onSubmitEditing={onSubmit}
       />
-      <AppText variant="caption" color="textMuted">
-        Write it down somewhere safe. A forgotten passphrase can’t be recovered, and the backup
-        won’t open without it.
-      </AppText>
     </>
   );
 }
@@ -47,6 +42,7 @@ export function ProtectionFields(props) {
         <SettingsRow
           icon="lock-outline"
           label="Protect with a passphrase"
+          detail={isEncrypted ? 'Write it down. A forgotten passphrase can’t be recovered.' : null}
           isOn={isEncrypted}
           onPress={() => props.onChange({ isEncrypted: !isEncrypted })}
         />

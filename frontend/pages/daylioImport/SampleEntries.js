@@ -3,7 +3,7 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { useDateFormatter } from '../../components/hooks/useDateFormatter';
 import { MoodFace } from '../../components/MoodFace';
-import { composeNote, createMoodLookup } from '../../domain/daylioImport';
+import { createMoodLookup } from '../../domain/daylioImport';
 import { MOOD_LABELS } from '../../domain/mood';
 import { SPACING } from '../../styles/tokens';
 
@@ -11,7 +11,7 @@ const SAMPLE_SIZE = 3;
 
 function SampleEntry({ entry, mood }) {
   const { formatDateWithYear, formatTime } = useDateFormatter();
-  const note = composeNote(entry).replace(/\s+/g, ' ');
+  const note = [entry.title, entry.note].filter(Boolean).join(' · ').replace(/\s+/g, ' ');
   const details = [MOOD_LABELS[mood], formatTime(entry.localTime), ...entry.tagNames];
   return (
     <View accessible style={styles.entry}>
