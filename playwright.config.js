@@ -26,6 +26,7 @@ module.exports = defineConfig({
       testDir: 'test/browser/screens',
       use: { contextOptions: { reducedMotion: 'reduce' } },
     },
+    { name: 'bench', testDir: 'tools/bench', workers: 1 },
   ],
   webServer: { command: `sirv dev/dist --port ${previewPort} --single --quiet`, port: previewPort },
 });

@@ -7,7 +7,7 @@ import Database from 'better-sqlite3';
 export function createSqliteConnection(filePath = ':memory:') {
   const sqlite = new Database(filePath);
   // Restore SQLite's own defaults, which expo-sqlite keeps and better-sqlite3 overrides.
-  sqlite.pragma('foreign_keys = OFF');
+  sqlite.exec('PRAGMA foreign_keys = OFF; PRAGMA synchronous = FULL; PRAGMA cache_size = -2000');
 
   function wrapMethod(execute) {
     return async (sql, parameters = []) => {
