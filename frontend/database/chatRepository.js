@@ -1,6 +1,6 @@
 import { upsertRows } from './batchWrite';
 
-function parseChatMessageRow(row) {
+export function parseChatMessageRow(row) {
   return {
     id: row.id,
     role: row.role,

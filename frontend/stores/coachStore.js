@@ -189,7 +189,7 @@ export function createCoachStore({ database, services, events, stores, draftWrit
 
       setDraft(text) {
         set({ draft: text });
-        draftWriter.scheduleDraft(DRAFT_ID, { text });
+        draftWriter.scheduleDraft(DRAFT_ID, text === '' ? null : { text });
       },
 
       async sendDraft() {
@@ -198,9 +198,7 @@ export function createCoachStore({ database, services, events, stores, draftWrit
         await submitMessage(createMessage({ role: 'user', text: draft.trim() }), async (save) => {
           await draftWriter.finishDraft(DRAFT_ID, save);
           // Whatever was typed during the write starts the next draft.
-          const remainingText = get().draft.replace(draft, '');
-          if (remainingText) get().setDraft(remainingText);
-          else set({ draft: '' });
+          get().setDraft(get().draft.replace(draft, ''));
         });
       },
 

@@ -18,8 +18,8 @@ export function CoachIntro() {
           What’s on your mind?
         </AppText>
         <AppText variant="caption" color="textMuted" align="center">
-          Talk through your day or find a session that fits. Your coach is an AI, not a therapist,
-          and it can make mistakes.
+          Talk through your day or find a session. Your coach is an AI, not a therapist, and can
+          make mistakes.
         </AppText>
       </View>
       <SharedDataCard />

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { ErrorText } from '../../components/ErrorText';
 import { Icon } from '../../components/Icon';
@@ -25,6 +26,8 @@ export function Composer({ isEditable, canSend }) {
   const saveError = useCoachStore((state) => state.saveError);
   const setDraft = useCoachStore((state) => state.setDraft);
   const sendDraft = useCoachStore((state) => state.sendDraft);
+  const [isFocused, setIsFocused] = useState(false);
+  const validBorderColor = isFocused && isEditable ? colors.primary : colors.border;
   const errorMessage = describeProblem(draft, saveError);
 
   return (
@@ -35,7 +38,7 @@ export function Composer({ isEditable, canSend }) {
           styles.frame,
           {
             backgroundColor: isEditable ? colors.card : colors.background,
-            borderColor: errorMessage ? colors.danger : colors.border,
+            borderColor: errorMessage ? colors.danger : validBorderColor,
           },
         ]}
       >
@@ -49,6 +52,8 @@ export function Composer({ isEditable, canSend }) {
           editable={isEditable}
           value={draft}
           onChangeText={setDraft}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
           style={[styles.input, { color: colors.text }]}
         />
         <Touchable
@@ -77,7 +82,6 @@ const styles = StyleSheet.create({
     paddingLeft: 18,
     paddingTop: 13,
     paddingBottom: 14,
-    borderRadius: 26,
   },
   sendTarget: {
     width: MIN_TARGET_SIZE + 6,

@@ -3,7 +3,7 @@ import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
-import { countExcessCharacters } from '../../domain/coach';
+import { countExcessCharacters, MAX_MESSAGE_LENGTH } from '../../domain/coach';
 import { detectCrisis } from '../../domain/crisis';
 import { useCoachStore } from '../../stores/coachStore';
 import { useColors } from '../../styles/theme';
@@ -12,6 +12,9 @@ import { HelplineList } from './HelplineList';
 const TITLE = 'You don’t have to face this alone';
 const MESSAGE =
   'If you might hurt yourself or are in danger, please contact your local emergency services now.';
+
+// The draft is scanned on each keystroke, and a pasted one can have any length.
+const MAX_SCANNED_DRAFT_LENGTH = 3 * MAX_MESSAGE_LENGTH;
 
 /** isNew announces the notice, and closes the keyboard, which would hide it on a small phone. */
 export function CrisisNotice({ isNew }) {
@@ -40,7 +43,7 @@ export function CrisisNotice({ isNew }) {
 /** Covers a draft that cannot reach the thread: it is too long, or storing it failed. */
 export function UnsentCrisisNotice() {
   const blockedDraft = useCoachStore(({ draft, saveError }) =>
-    saveError || countExcessCharacters(draft) > 0 ? draft : '',
+    saveError || countExcessCharacters(draft) > 0 ? draft.slice(0, MAX_SCANNED_DRAFT_LENGTH) : '',
   );
   const isCrisis = useMemo(() => detectCrisis(blockedDraft), [blockedDraft]);
   return isCrisis ? <CrisisNotice isNew /> : null;

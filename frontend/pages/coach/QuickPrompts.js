@@ -19,6 +19,7 @@ export function QuickPrompts({ origin, disabled }) {
   return (
     <ScrollView
       horizontal
+      scrollEnabled={!disabled}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.row}
