@@ -30,7 +30,10 @@ export function buildCoachRequest({ settings, text, history, summary }) {
   return {
     installId: settings.installId,
     text,
-    history: history.map((message) => ({ role: message.role, text: message.text })),
+    // A restored message can be blank or too long, and the relay would refuse every request with it.
+    history: history
+      .filter((message) => isSendable(message.text))
+      .map((message) => ({ role: message.role, text: message.text })),
     focus: settings.focus,
     summary: { moodAvg: summary.moodAvg, scoreAvg: summary.scoreAvg, topTags: summary.topTags },
   };

@@ -58,6 +58,14 @@ test('the history is the last ten messages that were delivered', async () => {
   expect(history.map(({ text }) => text)).toEqual(messages.slice(4, 14).map(({ text }) => text));
 });
 
+test('the history omits messages that the relay would refuse', async () => {
+  const messages = createConversation(3);
+  messages[0].text = ' ';
+  messages[1].text = 'a'.repeat(2001);
+  const { history } = await captureRequest({ messages });
+  expect(history).toEqual([{ role: 'user', text: 'Message 3' }]);
+});
+
 test('rule 26: a marker in journal entries, mood notes and gratitude lines is in no request', async () => {
   const marker = 'MARKER-7f3a';
   const moodEntry = createMoodEntry({ note: marker, gratitude: [marker] });
