@@ -21,6 +21,8 @@ export function FocusCard() {
     setIsChoosing(false);
   });
 
+  // After all data is deleted, Profile renders without a focus until its transition ends.
+  if (!focus) return null;
   return (
     <>
       <Card
