@@ -42,6 +42,30 @@ async function saveScreenshot(page, fileName) {
   await page.screenshot({ path: `screenshots/${fileName}.png` });
 }
 
+/**
+ * Approximates the system's 200% text size, which a browser lacks, with AppText's limits for large
+ * headings and tab labels. Resolves to a function that restores the text.
+ */
+async function enlargeText(page) {
+  const rules = await page.evaluate(() => {
+    const texts = [...document.querySelectorAll('[dir="auto"], input, textarea')];
+    return texts.flatMap((element, index) => {
+      const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);
+      if (!/Figtree|Montserrat/.test(fontFamily)) return [];
+      const size = parseFloat(fontSize);
+      const titleScale = size >= 20 ? 1.6 : 2;
+      const scale = size >= 24 || size <= 12 ? 1.3 : titleScale;
+      element.dataset.textIndex = index;
+      return `[data-text-index="${index}"] {
+        font-size: ${size * scale}px !important;
+        line-height: ${parseFloat(lineHeight) * scale}px !important;
+      }`;
+    });
+  });
+  const styleTag = await page.addStyleTag({ content: rules.join('\n') });
+  return () => styleTag.evaluate((element) => element.remove());
+}
+
 async function listSeriousViolations(page) {
   const { violations } = await new AxeBuilder({ page }).analyze();
   return violations
@@ -51,7 +75,7 @@ async function listSeriousViolations(page) {
 
 /**
  * Saves screenshots/<name>-dark.png and -light.png, and asserts that axe-core finds no serious
- * violation in either theme. isDense adds -small.png at 320×568.
+ * violation in either theme. isDense adds -large-text.png, and -small.png at 320×568.
  */
 async function checkScreen(page, name, { isDense = false } = {}) {
   // Chromium drops the theme's change event if a render reads the media query before it fires.
@@ -62,6 +86,9 @@ async function checkScreen(page, name, { isDense = false } = {}) {
     expect.soft(await listSeriousViolations(page), `${name}-${colorScheme}`).toEqual([]);
   }
   if (isDense) {
+    const restoreText = await enlargeText(page);
+    await saveScreenshot(page, `${name}-large-text`);
+    await restoreText();
     await emulatePhone(page, SMALL_PHONE);
     await saveScreenshot(page, `${name}-small`);
     await emulatePhone(page, REGULAR_PHONE);
