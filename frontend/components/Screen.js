@@ -2,6 +2,7 @@ import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useColors } from '../styles/theme';
 import { COACH_BUTTON_CLEARANCE, SPACING } from '../styles/tokens';
+import { useFocusedFieldScroll } from './hooks/useFocusedFieldScroll';
 
 /**
  * The frame of a screen: background, safe areas and keyboard avoidance. footer stays above the
@@ -23,8 +24,10 @@ export function Screen({ isTab = false, footer, children }) {
 
 /** Scrolling content with the screen margin and the standard gap between children. */
 export function ScreenScrollView({ hasCoachButton = false, contentContainerStyle, ...props }) {
+  const focusedFieldProps = useFocusedFieldScroll();
   return (
     <ScrollView
+      {...focusedFieldProps}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[
         styles.content,

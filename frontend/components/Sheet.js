@@ -1,5 +1,14 @@
-import { useContext } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useIsFocused } from '@react-navigation/native';
+import { useContext, useLayoutEffect } from 'react';
+import {
+  Keyboard,
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useColors } from '../styles/theme';
 import { PALETTE, SPACING } from '../styles/tokens';
@@ -11,13 +20,18 @@ import { useReducedMotion } from './hooks/useReducedMotion';
  * A bottom sheet, shown while it is mounted. Android Back and a tap outside call onClose.
  * overlay is drawn over the whole window. Show one sheet at a time: iOS presents only one.
  */
-export function Sheet({ title, onClose, overlay, children }) {
+export function Sheet({ title, onClose, onShow, overlay, children }) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
   const isAppCovered = useContext(AppCoveredContext);
+  const isScreenFocused = useIsFocused();
 
-  if (isAppCovered) return null;
+  // KeyboardAvoidingView does not notice a keyboard that was already open when it mounted.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
+
+  // A native modal would stay above the lock cover, and above a screen that a widget link opens.
+  if (isAppCovered || !isScreenFocused) return null;
   return (
     <Modal
       transparent
@@ -26,6 +40,7 @@ export function Sheet({ title, onClose, overlay, children }) {
       animationType={isMotionReduced ? 'none' : 'fade'}
       aria-label={title}
       onRequestClose={onClose}
+      onShow={onShow}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <Pressable

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { Button } from './Button';
 import { useAction } from './hooks/useAction';
 import { Sheet } from './Sheet';
@@ -7,16 +7,17 @@ import { TextField } from './TextField';
 /** Asks for a tag's name and closes once onSubmit resolves. */
 export function TagNameSheet({ title, submitLabel, initialName = '', onSubmit, onClose }) {
   const [name, setName] = useState(initialName);
+  const inputRef = useRef(null);
   const submitAction = useAction(async () => {
     await onSubmit(name);
     onClose();
   });
   return (
-    <Sheet title={title} onClose={onClose}>
+    <Sheet title={title} onClose={onClose} onShow={() => inputRef.current?.focus()}>
       <TextField
         label="Tag name"
         placeholder="Walk, Work, Friends…"
-        autoFocus
+        ref={inputRef}
         returnKeyType="done"
         submitBehavior="submit"
         value={name}

@@ -16,15 +16,15 @@ export function createAuthentication() {
     },
 
     /** The system takes its app switcher snapshot before JavaScript can draw a cover. */
-    setAppSwitcherHidden(isHidden) {
+    async setAppSwitcherHidden(isHidden) {
       if (Platform.OS === 'ios') {
         return isHidden
           ? ScreenCapture.enableAppSwitcherProtectionAsync(FULL_BLUR_INTENSITY)
           : ScreenCapture.disableAppSwitcherProtectionAsync();
       }
-      return isHidden
-        ? ScreenCapture.preventScreenCaptureAsync()
-        : ScreenCapture.allowScreenCaptureAsync();
+      // The library skips a repeated prevent call, but a recreated activity has lost the flag.
+      await ScreenCapture.allowScreenCaptureAsync();
+      if (isHidden) await ScreenCapture.preventScreenCaptureAsync();
     },
   };
 }

@@ -13,13 +13,17 @@ function createChannel() {
   });
 }
 
+async function hasPermission() {
+  return (await Notifications.getPermissionsAsync()).granted;
+}
+
 export function createReminders() {
   return {
-    async hasPermission() {
-      return (await Notifications.getPermissionsAsync()).granted;
-    },
+    hasPermission,
 
     async requestPermission() {
+      // On Android even a redundant request pauses the activity, which engages the app lock.
+      if (await hasPermission()) return true;
       await createChannel();
       const { granted } = await Notifications.requestPermissionsAsync({
         ios: { allowAlert: true, allowSound: true },

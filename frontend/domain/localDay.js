@@ -30,11 +30,16 @@ function getWallClockFormatter(timeZone) {
   return formattersByTimeZone.get(timeZone);
 }
 
+/** Android can report a fixed offset such as "GMT+08:00", which Intl rejects as a time zone. */
+function readWallClock(instant, timeZone) {
+  const offset = /^GMT([+-]\d\d:\d\d)$/.exec(timeZone)?.[1];
+  if (!offset) return getWallClockFormatter(timeZone).format(instant);
+  return getWallClockFormatter('UTC').format(instant - Date.parse(`1970-01-01T00:00:00${offset}`));
+}
+
 /** @returns {Moment} */
 export function createMoment(instant, timeZone) {
-  const [month, day, year, hour, minute] = getWallClockFormatter(timeZone)
-    .format(instant)
-    .match(/\d+/g);
+  const [month, day, year, hour, minute] = readWallClock(instant, timeZone).match(/\d+/g);
   return {
     instant,
     localDate: `${year}-${month}-${day}`,

@@ -30,6 +30,9 @@ export function createLockStore({ services, stores }) {
     isInactive: false,
     unlockError: null,
 
+    /** Locks on leaving the foreground, until the returned function is called. */
+    watchAppState: () => services.appState.subscribe(handleAppStateChange),
+
     async unlockApp() {
       if (isAuthenticating) return;
       try {
@@ -47,6 +50,9 @@ export function createLockStore({ services, stores }) {
       }
       if (await verifyUser(appLock ? 'Turn on app lock' : 'Turn off app lock')) {
         await stores.settings.getState().updateSettings({ appLock });
+      } else if (!appLock) {
+        // The user may have left the app while the prompt suppressed locking.
+        set({ isLocked: true });
       }
     },
   }));
@@ -63,7 +69,6 @@ export function createLockStore({ services, stores }) {
     }
   }
 
-  services.appState.subscribe(handleAppStateChange);
   stores.settings.subscribe(({ settings }, previousState) => {
     if (settings.appLock !== previousState.settings.appLock) {
       authentication.setAppSwitcherHidden(settings.appLock);

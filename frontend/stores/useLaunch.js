@@ -14,6 +14,7 @@ export function useLaunch(services) {
   }, [services, attemptCount]);
 
   useEffect(() => stores?.lifecycle.getState().watchAppState(), [stores]);
+  useEffect(() => stores?.lock.getState().watchAppState(), [stores]);
 
   return { stores, error, retryLaunch: () => setAttemptCount((count) => count + 1) };
 }

@@ -15,6 +15,8 @@ jest.mock('expo-screen-capture', () => ({
   allowScreenCaptureAsync: jest.fn(),
 }));
 
+beforeEach(() => jest.clearAllMocks());
+
 test('a passcode without biometrics counts as a device lock', async () => {
   LocalAuthentication.getEnrolledLevelAsync.mockResolvedValue(
     LocalAuthentication.SecurityLevel.SECRET,

@@ -38,7 +38,14 @@ test('every request has the identifier that cancel removes', async () => {
   ]);
 });
 
+test('a granted permission is not requested again', async () => {
+  Notifications.getPermissionsAsync.mockResolvedValue({ granted: true });
+  expect(await reminders.requestPermission()).toBe(true);
+  expect(Notifications.requestPermissionsAsync).not.toHaveBeenCalled();
+});
+
 test('the channel exists before the permission is requested', async () => {
+  Notifications.getPermissionsAsync.mockResolvedValue({ granted: false });
   Notifications.requestPermissionsAsync.mockImplementation(async () => ({
     granted: Notifications.setNotificationChannelAsync.mock.calls.length > 0,
   }));

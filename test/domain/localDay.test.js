@@ -34,6 +34,13 @@ test('midnight is 00:00 of the new day', () => {
   });
 });
 
+test('a fixed offset is accepted as a time zone', () => {
+  expect(createMoment(Date.parse('2027-01-11T02:00:00Z'), 'GMT-03:30')).toMatchObject({
+    localDate: '2027-01-10',
+    localTime: '22:30',
+  });
+});
+
 test('resolveInstant returns an instant with the same wall clock', () => {
   const property = fc.property(instants, timeZones, (instant, timeZone) => {
     const { localDate, localTime } = createMoment(instant, timeZone);

@@ -105,6 +105,21 @@ test('the lock stays off when authentication is cancelled', async () => {
   expect(screen.getByRole('switch', { name: 'App lock' })).not.toBeChecked();
 });
 
+test('a cancelled prompt to turn the lock off locks the app', async () => {
+  const { authentication } = await launchWithLock();
+  authentication.shouldSucceed = false;
+  await openTab('Profile');
+  await pressControl('App lock', 'switch');
+  expect(screen.getByRole('button', { name: 'Unlock' })).toBeOnTheScreen();
+});
+
+test('after the app is mounted again, a return from the background prompts once', async () => {
+  const services = await restartApp(await launchWithLock());
+  services.authentication.promptCount = 0;
+  await relockApp(services);
+  expect(services.authentication.promptCount).toBe(1);
+});
+
 test('the lock cannot be turned on without a device passcode', async () => {
   await toggleAppLock({ isDeviceLockSet: false });
   expect(screen.getByText(/Set a passcode/)).toBeOnTheScreen();

@@ -8,7 +8,6 @@ export function AxisLabel(props) {
       variant="footnote"
       color="textMuted"
       numberOfLines={1}
-      adjustsFontSizeToFit
       maxFontSizeMultiplier={1.3}
       {...props}
     />

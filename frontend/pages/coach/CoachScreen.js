@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { ErrorState } from '../../components/ErrorState';
 import { useReloadWhenStale } from '../../components/hooks/useReloadWhenStale';
@@ -33,11 +33,6 @@ export function CoachScreen({ route }) {
   const canSend = isAvailable && !isSending;
   const closeSheet = () => setOpenSheet(null);
 
-  function showSheet(name) {
-    Keyboard.dismiss();
-    setOpenSheet(name);
-  }
-
   function renderContent() {
     if (loadError) {
       return (
@@ -56,7 +51,7 @@ export function CoachScreen({ route }) {
           <MessageList
             messages={messages}
             canRetry={canSend}
-            onShowSharedData={() => showSheet('sharedData')}
+            onShowSharedData={() => setOpenSheet('sharedData')}
           />
         )}
         <QuickPrompts origin={origin} disabled={!canSend} />
@@ -72,7 +67,7 @@ export function CoachScreen({ route }) {
           label="Get help now"
           variant="link"
           isCompact
-          onPress={() => showSheet('help')}
+          onPress={() => setOpenSheet('help')}
           style={styles.helpButton}
         />
       </StackHeader>

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { Keyboard } from 'react-native';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { useDateFormatter } from '../../components/hooks/useDateFormatter';
 import { IconButton } from '../../components/IconButton';
@@ -25,11 +24,6 @@ export function EditorHeader() {
     return `${formatRelativeDate(localDate, todayDate)}, ${formatTime(localTime)}`;
   }
 
-  function askToDelete() {
-    Keyboard.dismiss();
-    setIsConfirming(true);
-  }
-
   async function confirmDeletion() {
     await deleteEntry();
     setIsConfirming(false);
@@ -45,7 +39,7 @@ export function EditorHeader() {
             label="Delete entry"
             icon="trash-can-outline"
             color="danger"
-            onPress={askToDelete}
+            onPress={() => setIsConfirming(true)}
           />
         )}
       </StackHeader>

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Confetti } from '../../components/Confetti';
@@ -36,7 +36,6 @@ export function JournalForm() {
 
   function handleSaved(badgeCodes) {
     if (badgeCodes.length > 0) {
-      Keyboard.dismiss();
       setNewBadgeCodes(badgeCodes);
       return;
     }

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useContext, useEffect, useState } from 'react';
-import { Keyboard } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { ErrorText } from '../../components/ErrorText';
@@ -23,7 +22,6 @@ export function LeaveGuard() {
         const { form, savedEntry, isClosed, closeForm } = formStore.getState();
         if (isClosed || !hasUnsavedChanges(form, savedEntry)) return closeForm();
         event.preventDefault();
-        Keyboard.dismiss();
         setBlockedAction(event.data.action);
       }),
     [navigation, formStore],

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -49,7 +49,6 @@ export function MoodSection() {
   useReloadWhenStale(reloadAction.run);
 
   const listAction = useAction(async () => {
-    Keyboard.dismiss();
     setLinkableMoods(await listLinkableMoods());
   });
 

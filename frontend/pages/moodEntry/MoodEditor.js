@@ -1,6 +1,5 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
-import { Keyboard } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
@@ -42,7 +41,6 @@ export function MoodEditor({ entry, draft, initialMood }) {
   }
 
   const saveAction = useAction(async () => {
-    Keyboard.dismiss();
     setSaveResult(await saveMood(entry?.id, form));
   });
 

@@ -30,7 +30,7 @@ export function OnboardingScreen({ navigation }) {
             <AppText variant="display" role="heading" color={PALETTE.white}>
               Stillmere
             </AppText>
-            <AppText color={PALETTE.white}>
+            <AppText color={PALETTE.white} maxFontSizeMultiplier={1.2}>
               A quiet place that’s only yours. No account, no ads.
             </AppText>
           </View>

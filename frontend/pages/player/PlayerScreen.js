@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
@@ -29,7 +28,6 @@ function SessionNotFound({ onOpenLibrary }) {
 
 export function PlayerScreen({ navigation, route: { params } }) {
   const session = findSession(params.sessionId);
-  const isFocused = useIsFocused();
   const completion = usePlayerStore((state) => state.completion);
   const openSession = usePlayerStore((state) => state.openSession);
   const isSessionCounted = usePlayerStore((state) => state.isSessionCounted);
@@ -92,7 +90,7 @@ export function PlayerScreen({ navigation, route: { params } }) {
         session={session}
         onOpenTranscript={() => setTranscriptSessionId(session.id)}
       />
-      {isFocused && renderSheet()}
+      {renderSheet()}
     </>
   );
 }
