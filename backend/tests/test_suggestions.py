@@ -35,6 +35,11 @@ def test_at_most_three_sessions_are_suggested():
         "What should I listen to?",
         "Is there a hypnosis for confidence?",
         "I need something to help me unwind",
+        "Show me a sleep meditation",
+        "Can you guide me through a meditation?",
+        "Which one is best for sleep?",
+        "I need help falling asleep, what do you have?",
+        "Where should a beginner start?",
     ],
 )
 def test_suggestion_request_gets_a_session_when_the_model_gave_none(text):
@@ -48,6 +53,8 @@ def test_suggestion_request_gets_a_session_when_the_model_gave_none(text):
         "My friend suggested that I talk to her.",
         "I finished a session.",
         "What is hypnosis?",
+        "Please don't suggest a session",
+        "I didn't do any meditation today",
     ],
 )
 def test_other_message_gets_no_session_when_the_model_gave_none(text):

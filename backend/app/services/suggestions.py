@@ -10,11 +10,13 @@ MAX_SUGGESTION_COUNT = 3
 SESSION_NOUN = r"(sessions?|meditations?|hypnosis|subliminals?|visuali[sz]ations?|tracks?)"
 SUGGESTION_REQUEST = re.compile(
     rf"""\b(
-        (suggest|recommend)(ions?|ations?)?
+        (?<!don.t\ )(suggest|recommend)(ions?|ations?)?
         | (which|what)\ (?!is\ |are\ |do)(\w+\ ){{0,2}}{SESSION_NOUN}
-        | (any|another|a\ different|a\ good|best)\ (\w+\ )?{SESSION_NOUN}
-        | (need|want|like|find|give|pick|choose|play|got|there|you\ have)
-          \ (me\ )?(an?|some)\ ([\w-]+\ ){{0,2}}{SESSION_NOUN}
+        | (another|a\ different|a\ good|best)\ (\w+\ )?{SESSION_NOUN}
+        | (need|want|like|find|give|show|pick|choose|play|got|there|through|you\ have)
+          \ (me\ )?(an?|any|some)\ ([\w-]+\ ){{0,3}}{SESSION_NOUN}
+        | ^any\ (\w+\ )?{SESSION_NOUN}
+        | what\ (should\ i\ try|do\ you\ have) | which\ one | where\ should\ [\w\ ]{{1,12}}\ start
         | (should|can|could)\ i\ (listen\ to|play)
         | something\ (for|to\ (help|listen|calm|relax))
     )\b""",
