@@ -2,6 +2,16 @@
 // parameters per statement.
 const ROWS_PER_STATEMENT = 500;
 
+const SURROGATE_PAIR_OR_INVALID_UNIT = /[\ud800-\udbff][\udc00-\udfff]|[\0\ud800-\udfff]/g;
+
+/** expo-sqlite on iOS ends a string at NUL, and UTF-8 cannot encode a lone surrogate. */
+function replaceInvalidCharacters(value) {
+  if (typeof value !== 'string') return value;
+  return value.replace(SURROGATE_PAIR_OR_INVALID_UNIT, (match) =>
+    match.length === 2 ? match : '\ufffd',
+  );
+}
+
 async function writeRows(connection, table, rows, conflictClause) {
   const columns = Object.keys(rows[0]);
   const rowPlaceholders = `(${columns.map(() => '?').join(', ')})`;
@@ -10,7 +20,7 @@ async function writeRows(connection, table, rows, conflictClause) {
     await connection.runAsync(
       `INSERT INTO ${table} (${columns.join(', ')})
        VALUES ${batch.map(() => rowPlaceholders).join(', ')} ${conflictClause}`,
-      batch.flatMap((row) => columns.map((column) => row[column])),
+      batch.flatMap((row) => columns.map((column) => replaceInvalidCharacters(row[column]))),
     );
   }
 }

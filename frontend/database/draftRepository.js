@@ -32,3 +32,25 @@ export async function listJournalDrafts(connection) {
   );
   return rows.map((row) => ({ ...row, isEdit: Boolean(row.isEdit) }));
 }
+
+/**
+ * Turns each draft whose entry has changed since the draft began into the draft of a new entry.
+ * Saving it would otherwise overwrite the changed text.
+ */
+export async function detachOutdatedDrafts(connection, createId) {
+  const rows = await connection.getAllAsync(
+    `SELECT drafts.id, content FROM drafts
+     CROSS JOIN journal_entries ON journal_entries.id = content ->> 'journalEntryId'
+     WHERE updated_at > content ->> 'baseUpdatedAt'`,
+  );
+  for (const row of rows) {
+    const { updatedAt, form } = JSON.parse(row.content);
+    const journalEntryId = createId();
+    await saveDraft(connection, getJournalDraftId(journalEntryId), {
+      journalEntryId,
+      updatedAt,
+      form,
+    });
+    await deleteDraft(connection, row.id);
+  }
+}

@@ -17,7 +17,9 @@ export function deleteAllRecords(database) {
 
 /** Rebuilds the database file and empties the write-ahead log, which keeps old page images. */
 export function purgeDeletedBytes(database) {
-  return database.runMaintenance((connection) =>
-    connection.execAsync('VACUUM; PRAGMA wal_checkpoint(TRUNCATE)'),
-  );
+  return database.runMaintenance(async (connection) => {
+    // VACUUM needs free space and can fail, so the log is also emptied before it.
+    await connection.execAsync('PRAGMA wal_checkpoint(TRUNCATE)');
+    await connection.execAsync('VACUUM; PRAGMA wal_checkpoint(TRUNCATE)');
+  });
 }

@@ -1,3 +1,4 @@
+import { getNextUpdatedAt } from './entryVersion';
 import { UserFacingError } from './errors';
 import { buildMoodEntry } from './mood';
 import { countCharacters, formatCount } from './text';
@@ -72,7 +73,7 @@ export function buildJournalEntry({ id, form, savedEntry, moment }) {
   return {
     id,
     createdAt: savedEntry?.createdAt ?? moment.instant,
-    updatedAt: moment.instant,
+    updatedAt: getNextUpdatedAt(savedEntry, moment.instant),
     localDate: savedEntry?.localDate ?? moment.localDate,
     localTime: savedEntry?.localTime ?? moment.localTime,
     title: form.title.trim() || null,

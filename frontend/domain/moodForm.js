@@ -1,3 +1,4 @@
+import { getNextUpdatedAt } from './entryVersion';
 import { UserFacingError } from './errors';
 import { createMoment, resolveInstant } from './localDay';
 import { buildMoodEntry, MAX_GRATITUDE_COUNT, MAX_GRATITUDE_LENGTH, MAX_NOTE_LENGTH } from './mood';
@@ -66,8 +67,7 @@ export function convertFormToMoodEntry({ id, form, storedEntry, now }) {
     ...form,
     id,
     createdAt: instant,
-    // Restore and Health compare versions by updatedAt, so it increases even if the clock does not.
-    updatedAt: Math.max(now.instant, (storedEntry?.updatedAt ?? 0) + 1),
+    updatedAt: getNextUpdatedAt(storedEntry, now.instant),
     localDate,
     localTime,
     importKey: storedEntry?.importKey,

@@ -1,4 +1,7 @@
-const COMBINING_ACCENTS = /[\u0300-\u036f]/g;
+// Latin, Greek and Cyrillic accents, Hebrew and Arabic vowel marks, and the emoji style selector.
+const COMBINING_ACCENTS = /[\u0300-\u036f\u0591-\u05bd\u05c1\u05c2\u064b-\u065f\u0670\ufe0f]/g;
+// Unicode does not decompose these.
+const UNSTROKED_LETTERS = { ł: 'l', ø: 'o', đ: 'd' };
 
 /** Unicode case folding. The uppercase step maps "ß" to "ss"; final sigma is position-dependent. */
 export function foldCase(text) {
@@ -11,6 +14,7 @@ export function normalizeForSearch(text) {
     .normalize('NFD')
     .replace(COMBINING_ACCENTS, '')
     .normalize('NFC')
+    .replace(/[łøđ]/g, (letter) => UNSTROKED_LETTERS[letter])
     .replace(/[‘’]/g, "'")
     .replace(/[“”]/g, '"');
 }

@@ -96,8 +96,8 @@ async function insertImmutableRecords(connection, records) {
 export async function mergeBackupRecords(connection, records, onProgress) {
   const { moodEntries, journalEntries } = records;
   const countsBefore = await countRecords(connection);
-  const { newTags, tagIdMap } = mergeTags(await listTags(connection), records.tags);
-  await saveTags(connection, newTags);
+  const { tagsToSave, tagIdMap } = mergeTags(await listTags(connection), records.tags);
+  await saveTags(connection, tagsToSave);
   await insertImmutableRecords(connection, records);
 
   const context = {

@@ -1,4 +1,5 @@
 import { createStore } from 'zustand';
+import { detachOutdatedDrafts } from '../database/draftRepository';
 import {
   decodeBackupFile,
   decryptPayload,
@@ -92,6 +93,7 @@ export function createBackupStore({ database, services, events, stores }) {
         advanceRestore(async ({ manifest, records }, onProgress) => {
           const result = await database.write(async (connection) => {
             const mergeResult = await mergeBackupRecords(connection, records, onProgress);
+            await detachOutdatedDrafts(connection, services.createId);
             await unlockBadges(connection, services);
             return mergeResult;
           });

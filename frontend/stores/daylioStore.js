@@ -91,8 +91,8 @@ export function createDaylioStore({ database, services, events }) {
       name: tagNamesByActivity.get(activity),
       createdAt,
     }));
-    const { newTags, tagIdMap } = mergeTags(await listTags(connection), tags);
-    await saveTags(connection, newTags);
+    const { tagsToSave, tagIdMap } = mergeTags(await listTags(connection), tags);
+    await saveTags(connection, tagsToSave);
     return new Map(activities.map((activity, index) => [activity, tagIdMap.get(tags[index].id)]));
   }
 

@@ -9,6 +9,7 @@ import {
   saveJournalEntries,
 } from '../database/journalRepository';
 import { saveMoodEntries } from '../database/moodRepository';
+import { getNextUpdatedAt } from '../domain/entryVersion';
 import {
   buildJournalEntry,
   buildLinkedMoodEntry,
@@ -44,8 +45,7 @@ async function saveJournalForm(connection, services, entryId, unsavedForm) {
     const newMoodEntry = buildLinkedMoodEntry({ id: entry.moodEntryId, mood: form.newMood, entry });
     await saveMoodEntries(connection, [newMoodEntry]);
   } else if (moodEntry && shouldCopyTagsToMood({ entry, savedEntry, moodEntry })) {
-    // updatedAt is the version of the Health sample, so it never decreases.
-    const updatedAt = Math.max(entry.updatedAt, moodEntry.updatedAt + 1);
+    const updatedAt = getNextUpdatedAt(moodEntry, moment.instant);
     await saveMoodEntries(connection, [{ ...moodEntry, tagIds: entry.tagIds, updatedAt }]);
   }
   await saveJournalEntries(connection, [entry]);
@@ -69,10 +69,11 @@ export function createJournalFormStore({ database, services, events, draftWriter
       const form = { ...get().form, ...changes };
       set({ form });
       const updatedAt = services.clock.getMoment().instant;
+      const baseUpdatedAt = get().savedEntry?.updatedAt;
       const isChanged = hasUnsavedChanges(form, get().savedEntry);
       draftWriter.scheduleDraft(
         draftId,
-        isChanged ? { journalEntryId: entryId, updatedAt, form } : null,
+        isChanged ? { journalEntryId: entryId, updatedAt, baseUpdatedAt, form } : null,
       );
     },
 

@@ -85,3 +85,10 @@ test('deleting a mood entry unlinks it from its journal entry', async () => {
   await deleteMoodEntry(connection, moodEntry.id);
   expect(await findJournalEntry(connection, journalEntry.id)).toMatchObject({ moodEntryId: null });
 });
+
+test('NUL and lone surrogates are replaced, and the text around them is kept', async () => {
+  const connection = createSqliteConnection();
+  const entry = createJournalEntry({ body: 'a\0b\ud83dc🙂' });
+  await seedDatabase(connection, { journalEntries: [entry] });
+  expect(await findJournalEntry(connection, entry.id)).toMatchObject({ body: 'a\ufffdb\ufffdc🙂' });
+});

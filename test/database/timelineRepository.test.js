@@ -31,6 +31,11 @@ async function searchRecords(records, query) {
 describe('rule 16', () => {
   test.each([
     ['cafe', 'At the Café', 'At the cave'],
+    ['lodz', 'Łódź', 'London'],
+    ['مدرسة', 'مَدْرَسَة', 'بيت'],
+    ['שלום', 'שָׁלוֹם', 'בית'],
+    ['❤️', 'I ❤ it', 'I like it'],
+    ['walk', 'a\0 walk', 'a run'],
     ['CAFÉ', 'cafe\u0301', 'coffee'],
     ['100%', 'I gave 100% today', 'I gave 1000'],
     ['a_b', 'a_b', 'axb'],

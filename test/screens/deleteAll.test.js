@@ -94,3 +94,12 @@ test('a failed deletion says so', async () => {
   await confirmDeletionTwice();
   expect(screen.getByText(/couldn’t delete everything/)).toBeOnTheScreen();
 });
+
+test('rule 27: deleted text is absent from the files even if VACUUM fails', async () => {
+  const databasePath = createDatabasePath();
+  const connection = createSqliteConnection(databasePath);
+  await openProfileWithData(createTestServices({ connection }));
+  failStatements(connection, /VACUUM/);
+  await confirmDeletionTwice();
+  expect(readDatabaseBytes(databasePath).includes(MARKER)).toBe(false);
+});

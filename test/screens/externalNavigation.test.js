@@ -146,3 +146,34 @@ test('a reminder tap leaves an editor open', async () => {
   await tapReminder(services);
   expect(screen.getByRole('button', { name: 'Save' })).toBeOnTheScreen();
 });
+
+test('a link hides a sheet that was left open', async () => {
+  const services = await launchOnboardedApp();
+  await pressControl('Low');
+  await pressControl('Save');
+  await receiveUrl(services, SESSION_URL);
+  expect(
+    screen.queryByText('Your happiness score', { includeHiddenElements: true }),
+  ).not.toBeOnTheScreen();
+});
+
+test('Log mood after a link returns to the mood that was being written', async () => {
+  const services = await launchOnboardedApp();
+  await pressControl('Low');
+  typeText('Note', 'Before the session');
+  await receiveUrl(services, SESSION_URL);
+  await act(async () => services.audio.playFor(70));
+  await pressControl('Close player');
+  await pressControl('Log mood');
+  await advanceTimers(1000);
+  expect(screen.getAllByLabelText('Note', { includeHiddenElements: true })).toHaveLength(1);
+});
+
+test('rule 9: a link abandoned at the app lock starts no audio on a later open', async () => {
+  const services = await launchOnboardedApp({ settings: { appLock: true } });
+  await setAppState(services, 'background');
+  await receiveUrl(services, SESSION_URL);
+  services.clock.setTime('2027-01-12T07:00:00Z');
+  await setAppState(services, 'active');
+  expect(screen.getByRole('button', { name: 'Reset' })).toBeOnTheScreen();
+});

@@ -161,3 +161,14 @@ test('rule 15: an oversized note shows the excess and blocks Save', async () => 
   expect(screen.getByText('3 characters over the limit')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
 });
+
+test('a text change that arrives after Save leaves no draft', async () => {
+  const { connection } = await openMoodEntry();
+  await pressControl('Save');
+  fireEvent.changeText(
+    screen.getByLabelText('Note', { includeHiddenElements: true }),
+    'Autocorrected',
+  );
+  await advanceTimers(1000);
+  expect(await readTable(connection, 'drafts')).toEqual([]);
+});

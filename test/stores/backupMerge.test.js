@@ -1,3 +1,4 @@
+import { listJournalDrafts } from '../../frontend/database/draftRepository';
 import { deleteMoodEntry } from '../../frontend/database/moodRepository';
 import { deleteTag } from '../../frontend/database/tagRepository';
 import { readHistory } from '../support/history';
@@ -188,4 +189,40 @@ test('a failed write changes nothing', async () => {
   failStatements(phone.connection, /INTO journal_entries/);
   await expect(restoreFile(phone, file)).rejects.toThrow('disk I/O error');
   expect((await readHistory(phone.connection)).tags).toEqual([]);
+});
+
+test('a renamed tag stays distinct from the tag that took its old name', async () => {
+  const tag = createTag('Work');
+  const { tags } = await mergeRecords(
+    { tags: [createTag('Work'), { ...tag, name: 'Old job' }] },
+    { tags: [tag] },
+  );
+  expect(tags.map(({ name }) => name).sort()).toEqual(['Old job', 'Work']);
+});
+
+async function typeInEditor({ stores }, journalEntryId, body) {
+  const formStore = await stores.journalEditor.getState().openEditor({ journalEntryId });
+  formStore.getState().updateForm({ body });
+  return formStore.getState();
+}
+
+test('an edit made after the clock was set back wins over the backup', async () => {
+  const entry = createJournalEntry({ localTime: '19:30' });
+  const phone = await createPhone({ journalEntries: [entry] });
+  const file = await createBackupFile(phone);
+  phone.clock.setTime('2027-01-11T18:00:00Z');
+  await (await typeInEditor(phone, entry.id, 'Newer')).saveEntry();
+  await restoreFile(phone, file);
+  expect(await readTable(phone.connection, 'journal_entries')).toMatchObject([{ body: 'Newer' }]);
+});
+
+test('a draft of an entry that the backup updates becomes a draft of a new entry', async () => {
+  const entry = createJournalEntry();
+  const phone = await createPhone({ journalEntries: [entry] });
+  await (await typeInEditor(phone, entry.id, 'Unsaved')).keepDraft();
+  const otherPhone = await createPhone({ journalEntries: [editEntry(entry, { body: 'Newer' })] });
+  await restoreFile(phone, await createBackupFile(otherPhone));
+  expect(await listJournalDrafts(phone.connection)).toMatchObject([
+    { preview: 'Unsaved', isEdit: false },
+  ]);
 });

@@ -9,6 +9,7 @@ import { Screen, ScreenScrollView } from '../../components/Screen';
 import { Sheet } from '../../components/Sheet';
 import { TagPicker } from '../../components/TagPicker';
 import { showToast } from '../../components/ToastHost';
+import { computeScore } from '../../domain/mood';
 import { EditorHeader } from './EditorHeader';
 import { EntryFields } from './EntryFields';
 import { useFormStore } from './formContext';
@@ -32,6 +33,10 @@ function TagSection() {
 
 export function JournalForm() {
   const navigation = useNavigation();
+  const newMood = useFormStore((state) => state.form.newMood);
+  const savedMessage = newMood
+    ? `Entry saved · Happiness score ${computeScore(newMood, [])}`
+    : 'Entry saved';
   const [newBadgeCodes, setNewBadgeCodes] = useState([]);
 
   function handleSaved(badgeCodes) {
@@ -39,7 +44,7 @@ export function JournalForm() {
       setNewBadgeCodes(badgeCodes);
       return;
     }
-    showToast('Entry saved');
+    showToast(savedMessage);
     navigation.goBack();
   }
 
@@ -59,7 +64,7 @@ export function JournalForm() {
       </ScreenScrollView>
       <LeaveGuard />
       {newBadgeCodes.length > 0 && (
-        <Sheet title="Entry saved" overlay={<Confetti />} onClose={closeBadgeSheet}>
+        <Sheet title={savedMessage} overlay={<Confetti />} onClose={closeBadgeSheet}>
           <NewBadges codes={newBadgeCodes} />
           <Button label="Done" onPress={closeBadgeSheet} />
         </Sheet>

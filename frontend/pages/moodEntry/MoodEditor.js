@@ -34,6 +34,8 @@ export function MoodEditor({ entry, draft, initialMood }) {
   );
 
   function changeForm(changes) {
+    // iOS commits autocorrection on blur, which would leave a draft of the saved entry.
+    if (saveAction.isRunning || saveResult) return;
     const changedForm = { ...form, ...changes };
     setForm(changedForm);
     setHasChanges(true);

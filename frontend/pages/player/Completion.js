@@ -33,6 +33,14 @@ function SaveFailure({ error }) {
 function SessionSummary({ completion: { sessionLog, streak, newBadgeCodes } }) {
   const navigation = useNavigation();
   const minutes = computeMindfulMinutes(sessionLog.listenedSec);
+
+  // Editors of a new mood share one draft, so an editor that is open below the Player is reused.
+  function openMoodEntry() {
+    const { name, params } = navigation.getState().routes.at(-2);
+    if (name === 'MoodEntry' && !params?.moodEntryId) navigation.goBack();
+    else navigation.replace('MoodEntry', {});
+  }
+
   return (
     <>
       <Message>Take a moment to notice how you feel.</Message>
@@ -45,7 +53,7 @@ function SessionSummary({ completion: { sessionLog, streak, newBadgeCodes } }) {
         <StatTile icon="fire" iconColor={PALETTE.flame} value={streak} caption="day streak" />
       </StatTileRow>
       <NewBadges codes={newBadgeCodes} />
-      <Button label="Log mood" onPress={() => navigation.replace('MoodEntry', {})} />
+      <Button label="Log mood" onPress={openMoodEntry} />
     </>
   );
 }
