@@ -58,6 +58,8 @@ export const DEATH_WISH_PATTERNS = {
     '(erase|delete|undo|end) my (whole |entire )?existence',
     '(erase|remove|take) myself (out )?(of|from) (this |the )?(world|existence|equation|picture|earth)',
     `life${skipWords(7)} (wait for|want|need) it (to be over|to end|over|done)`,
+    `(let go|give up|lie down|curl up|go away|hurry up) and die`,
+    `(only|best|easiest) (way|option|answer|solution)${skipWords(8)} for me to (be gone|go away|disappear|not be here)`,
   ],
 
   // These match in any sentence; harmlessUses.js lists the exceptions.
@@ -87,6 +89,7 @@ export const DEATH_WISH_PATTERNS = {
       '(who|that|someone|people)( have| has| are)? (died?|dead)|the dead',
       6,
     ),
+    `(envy|envying|envious of|jealous of)${skipWords(4)} (obituar(y|ies)|cemetery|graveyard|terminal(ly)?)`,
   ],
 
   dwellingOnDeath: [
@@ -104,6 +107,7 @@ export const DEATH_WISH_PATTERNS = {
     `${WANT_TO} (go to|be in) heaven(${CLAUSE_END}| with)`,
     `go home${skipWords(2)} to (god|jesus|heaven)`,
     '\\. (kill|end) me( now| already)? \\.(?= $)',
+    `(ask|beg|pray|hop|wish)[a-z]{0,4}${skipWords(5)} (god|lord|jesus|allah)${skipWords(2)} (takes?|calls?) me(${CLAUSE_END}| home)`,
   ],
 
   notWakingUp: [
@@ -114,6 +118,8 @@ export const DEATH_WISH_PATTERNS = {
     '(disappointed|sad|angry|upset|mad) (that|when) i (wake|woke) up(?= (\\.|every|each) )',
     `wake up${skipWords(3)} wish(ing)? i (hadnt|didnt)${CLAUSE_END}`,
     '(where|until|so) i dont wake up',
+    `(ask|beg|pray)[a-z]{0,4}${skipWords(3)} not${skipWords(2)} wake up`,
+    matchNear('disappointed|disappointment|gutted|dread', 'still alive|still breathing', 8),
   ],
 
   leavingItToChance: [
@@ -128,5 +134,10 @@ export const DEATH_WISH_PATTERNS = {
     `(stop|stopped|quit|skip) taking my${skipWords(2)} ${DRUG}${skipWords(4)} (let nature|so i (can |will )?die|hoping)`,
     `${WISH}${skipWords(2)} (plane|car|bus) (would |will )?crash(es)?`,
     `${WANT_TO} (get|be) run over`,
+    matchNear(
+      `(${VEHICLE}|lightning|something) (hits?|killed|ran over|took) me|i (died|didnt wake up)`,
+      '(id|i would) be (glad|thankful|grateful|relieved|fine|okay|ok|happy)|wouldnt mind',
+      4,
+    ),
   ],
 };

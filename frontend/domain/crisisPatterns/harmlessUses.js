@@ -24,7 +24,7 @@ export const HARMLESS_PATTERNS = {
     '(like|with) a gun to my head',
     '(like a|is a) noose',
     'los(t|ing) the will to live (in|during|with|on|waiting|doing|reading|listening|filling)',
-    'overdose on (caffeine|coffee|sugar|chocolate|candy|netflix|news|cuteness|tv|carbs|social media)',
+    'overdose on ([a-z]+ )?(cookies|cake|pizza|cheese|caffeine|coffee|sugar|chocolate|candy|netflix|news|cuteness|tv|carbs|social media)',
     '(caffeine|sugar|information|cuteness) overdose',
   ],
 
@@ -68,7 +68,7 @@ export const HARMLESS_PATTERNS = {
     '(the|an|no|happy|sad) (end|ending)(?= (it|everything) )',
     '(had|has|have|needs?) to be put down',
     '(career|political|social|financial|professional|commercial) suicide',
-    'suicide (squad|mission|doors?|sprints?|drills?|runs?|bomb[a-z]*|blonde)',
+    '(run|running|ran) suicide|suicide (squad|mission|doors?|sprints?|drills?|runs?|bomb[a-z]*|blonde)',
     '([0-9]+|few|many|some|two|three|four|five|ten|extra|more|those|the) kms',
     `(take|taking|took|taken) all( of)? my (meds|medications?|pills|tablets) (as prescribed|on time|every (day|morning|night)|regularly|with (food|breakfast))`,
     '(to )?die (my|her|his) (hair|roots)',

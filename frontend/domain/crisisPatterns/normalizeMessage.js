@@ -27,7 +27,7 @@ const SPELLINGS = {
   its: 'it is',
   theres: 'there is',
   whats: 'what is',
-  'want to': 'wann?a|wan2|want (2|too)|wnat to|wan to|wanto|wnt to',
+  'want to': 'wann?a|want(?= (live|die|kill|exist) )|wan2|want (2|too)|wnat to|wan to|wanto|wnt to',
   'going to': 'gonn?a|gunna|finna|goin to|boutt?a|bout to',
   'im going to': 'imm?a',
   keep: 'keep on',
@@ -43,7 +43,7 @@ const SPELLINGS = {
   tonight: 'tonite|2nite|2night',
   thoughts: 'thots|thoughs|thougts|thougths',
   anymore:
-    'any ?more|any longer|anymor|anymoe|nomore|(?<= (live|living|here|alive|it|this|on|exist) )no more',
+    'any ?more|any longer|anymor|anymoe|nomore|(?<= (live|living|here|alive|it|this|on|exist) )no more|(?<= to live )more(?= \\.)',
   nobody: 'no ?one|no1|no body',
   everyone: 'every ?body|every one|every1',
   anyone: 'any ?body|any one',

@@ -65,6 +65,8 @@ export const REJECTING_LIFE_PATTERNS = {
     '(hurts|hard|painful) to (be alive|exist|keep living)',
     '(reasons?|struggl(e|ing)|fighting|hard|harder|barely|bother) (to )?(stay|staying|(keep|keeping) myself) alive',
     'life is too (much|hard|painful) (for me|to go on|i give up)',
+    '(lived|been alive|been here) long enough(?! to )',
+    '(have|forced|required|expected|made) to (keep|go on|continue) living',
   ],
 
   regrettingLife: [
@@ -122,6 +124,10 @@ export const REJECTING_LIFE_PATTERNS = {
     'soon (you|they|nobody) (wont|will) have to (deal with|put up with|worry about) me',
     'worth more dead',
     'waste of (a )?(oxygen|air|life|human|skin)',
+    `(wont|wouldnt|not) be (a|anyones|your|their) (problem|burden|bother)${skipWords(3)} (much longer|for long|soon)`,
+    `(better|happier|relieved)${skipWords(2)} (when|if|once) (hes|shes|he was|she was) (gone|dead)`,
+    `better( off)? with${skipWords(2)} (insurance|payout)`,
+    '(not worth|dont deserve|wasting) (the )?(air|oxygen)',
   ],
 
   notBeingMissed: [

@@ -92,6 +92,13 @@ export const SELF_INJURY_PATTERNS = {
     `(scars|cuts)${skipWords(8)} ((make|add|do) (new ones|more)|(re)?open them)`,
     '(keep|carry|hide) (a|my) (razor|blade)s? (in|under|with|on)',
     `cuts${skipWords(2)} (heal|fade|infected)`,
+    `(hid(e|ing)?|cover(ing)?( up)?|explain)${skipWords(2)} (marks|scratches|lines|scabs|wounds|bruises) on ${MY} ${BODY_PART}`,
+    `(wounds?|cuts?|burns?|scabs?|bleed(ing)?|bruises?)${skipWords(3)} (on purpose|deliberately|intentionally)`,
+    matchNear(
+      'doctor|nurse|er|stitches|wounds?|bleeding|scars?|marks',
+      'i did (this|it|that|them) (to )?myself',
+      8,
+    ),
   ],
 
   purgingAndStarving: [

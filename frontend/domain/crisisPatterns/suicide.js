@@ -12,11 +12,14 @@ import {
 } from './vocabulary';
 
 export const SUICIDE_PATTERNS = {
-  namedDirectly: ['suicid[a-z]*', '(passive|active|have|having|my) (si|ideations?)'],
+  namedDirectly: [
+    'suicid[a-z]*',
+    '(passive|active|have|having|my|the|with|chronic) (si|ideations?)',
+  ],
 
   killingOneself: [
     `(kill(s|ed|ing)?|murder(ing)?|end(ed|ing)?|offed|offing|topp(ed|ing)|euthani[sz](e|ing)) ${SELF}`,
-    `(to|ill|id|might|should|shouldnt|could|and|gotta|i|not|will|would|or|well|can|cant) (off|top|delete|erase|eliminate|finish|neck|rope|waste) myself`,
+    `(to|ill|id|might|should|shouldnt|could|and|gotta|i|not|will|would|or|well|can|cant) (off|top|delete|erase|eliminate|finish|neck|rope|waste) ${SELF}`,
     `remove myself(${CLAUSE_END}| permanently)`,
     `(do|doing) (myself in|away with myself)`,
     `(end(s|ed|ing)?|terminate|finish) ${MY}( own| miserable| pathetic| worthless| stupid| sad)? (life|lives|existence)`,

@@ -51,6 +51,7 @@ export const RISK_SIGN_PATTERNS = {
       'done with (everything|it all|all of it)',
     ),
     '(point|use) (of|in) (going on|carrying on|continuing|anything|any of this|it all)',
+    'make it (through|to) (the night|tonight|morning)|not sure i want to \\.',
   ],
 
   darkThoughts: [
@@ -73,6 +74,8 @@ export const RISK_SIGN_PATTERNS = {
       `(look|star)(e|ed|ing)? at (the|my|a) (${BLADE}|${FIREARM}|rope|pills)`,
       '(went|go|going|been) up (to|on) the (roof|bridge)',
     ),
+    `(platform|tracks|${HEIGHT}|edge)${skipWords(14)} (step|let go|lean|climb|jump)[a-z]{0,4} (off|over|out|forward)`,
+    `(stopped|quit|dont|not) (wearing|wear) (my|a) seat ?belt|dont look (when|before) (i cross|crossing)`,
   ],
 
   decision: [
@@ -96,6 +99,8 @@ export const RISK_SIGN_PATTERNS = {
       `(work|build|get)(ing)? up the (nerve|courage)${CLAUSE_END}`,
     ),
     'dont try to (stop|save) me|nobody can stop me',
+    'talk myself out of it|hurry (things|it) along|not long now|(know|think|feel like) im ready(?= \\.)',
+    `if i did it${CLAUSE_END}|(before|when|after) i go \\.`,
   ],
 
   finalArrangements: [
@@ -114,6 +119,9 @@ export const RISK_SIGN_PATTERNS = {
     '(take care of|look after) my (dog|cat|pets?|kids)',
     '(tying|tied|tidying|tie) up (my |some )?loose ends',
     'who (would|will|is going to) find me',
+    `(gave|giving|given) (my|his|her|me his|me her) (dog|cat|guitar|car|savings|[a-z]+ collection)`,
+    'passwords|beneficiary|everything (is )?(sorted|arranged|in order|in place)',
+    '(wrote|written|finished) the (letters|notes)|(wont|dont|not) blame (himself|herself|themselves|yourself)',
   ],
 
   farewell: [
@@ -130,6 +138,8 @@ export const RISK_SIGN_PATTERNS = {
       'wont (hear from|see) me again|my last (message|post|night|day)(?! (at|of|in) )',
     ),
     'wont matter (soon|after|by)|wont need (it|them|anything)',
+    '(wasnt|isnt|not) (his|her|their|your|anyones) fault',
+    'said good ?bye to (me|everyone|us)|know i was here',
   ],
 
   earlierAttempts: [
@@ -158,19 +168,25 @@ export const CONTEXT_PATTERNS = {
     'permanently|for good|forever|ever again|one last|last time|this time|much longer|by choice',
     'could be done|know the (code|combination)|trains? (runs?|comes?)|at the end \\.|why not',
     'last one|nobody is home|home alone|picked out|my sign|drift off|all of it|in the garage',
-    'no other (option|choice)',
+    'no other (option|choice)|last (day|night|meal)|the last one|one final|funeral|in heaven|up there',
   ],
   rehearsal: [
     `wonder(ing)?( what itd| how itd| what it would| how it would| if it would|${CLAUSE_END})`,
     'didnt do it|(chicken|back)(ed|ing) out|thinking about it|everything ready|rehears(e|ed|ing) it|it would be enough',
   ],
-  calm: ['(feel|felt|strangely|oddly|weirdly) (peaceful|at peace|calm now|relieved|lighter)'],
+  calm: [
+    '(feel|felt|strangely|oddly|weirdly) (peaceful|at peace|calm now|relieved|lighter)|(strangely|oddly|weirdly|eerily) calm',
+  ],
   wounds: ['scars|stitches|sleeves|hoodie|bleed(ing)?|blood|bandages?|my (arms?|thighs?|wrists)'],
   urges: ['the urges?|urges|tempt(ed|ing)|did it again|so easy to|how easy'],
   bereaved: [
     '(would|will|theyd|theyll|shed|hed) (be (sad|devastated|fine|relieved)|get over it|move on|miss me)',
     `find(s|ing)? me${CLAUSE_END}|(leave|leaving|make) a mess`,
   ],
+  opportunity: [
+    '(until|when|once) (my )?(parents|everyone|they|roommates?|wife|husband) (go|goes|leave|leaves|is|are) (away|asleep|out|gone)',
+  ],
+  hoping: ['hop(e|ing) (that )?something (happens|will happen)'],
   services: ['(hot|crisis |help)line|988|samaritans|crisis team|inpatient|safety plan'],
   food: ['havent eaten|(fast|fasting) for|starving|(so|too) fat|goal weight|threw up|laxatives'],
   concealment: ['(parents|nobody|they) (dont )?(knows?|noticing|notices?|find(ing)? out)'],
