@@ -5,9 +5,22 @@ import { createSampleHistory, saveSampleHistory } from './sampleHistory';
 
 const SAMPLE_DAY_COUNTS = { 'two-weeks': 14, 'three-months': 92, 'ten-years': 3653 };
 
-/** Opens the real database. "?sample=" fills an unused one; "?storage=error" fails to open. */
+/** Statements that contain the text of "?failSql=" reject, and those with "?stallSql=" never end. */
+function injectFaults(connection, options) {
+  const faultyConnection = { isInTransactionAsync: () => connection.isInTransactionAsync() };
+  for (const method of ['execAsync', 'runAsync', 'getAllAsync', 'getFirstAsync']) {
+    faultyConnection[method] = async (sql, ...parameters) => {
+      const isSelectedBy = (option) => options.has(option) && sql.includes(options.get(option));
+      if (isSelectedBy('failSql')) throw new Error('Simulated storage error');
+      if (isSelectedBy('stallSql')) await new Promise(() => {});
+      return connection[method](sql, ...parameters);
+    };
+  }
+  return faultyConnection;
+}
+
+/** Opens the real database. "?sample=" fills an unused one. */
 export async function openPreviewConnection(options, clock) {
-  if (options.get('storage') === 'error') throw new Error('Simulated storage error');
   const connection = await openConnection();
   const dayCount = SAMPLE_DAY_COUNTS[options.get('sample')];
   if (dayCount) {
@@ -17,5 +30,5 @@ export async function openPreviewConnection(options, clock) {
       await database.write(() => saveSampleHistory(connection, history));
     }
   }
-  return connection;
+  return injectFaults(connection, options);
 }
