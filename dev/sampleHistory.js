@@ -7,6 +7,7 @@ import { saveTags } from '../frontend/database/tagRepository';
 import { getStartOfDay, listDatesEndingOn, MINUTE_MS } from '../frontend/domain/localDay';
 import { buildMoodEntry, orderEmotionsForMood } from '../frontend/domain/mood';
 import { createSeededRandom } from '../frontend/domain/random';
+import { createDefaultSettings } from '../frontend/domain/settings';
 import { unlockBadges } from '../frontend/stores/progress';
 import { SAMPLE_GRATITUDE, SAMPLE_SENTENCES, SAMPLE_TAGS, SAMPLE_TITLES } from './sampleText';
 
@@ -124,13 +125,9 @@ export function createSampleHistory({ dayCount, endMoment, seed = 'sample' }) {
 export async function saveSampleHistory(connection, history) {
   const { createId } = createSampler('settings');
   await saveSettings(connection, {
-    installId: createId(),
+    ...createDefaultSettings(createId()),
     onboarded: true,
     focus: 'stress',
-    healthSync: false,
-    reminderTime: null,
-    appLock: false,
-    lastBackupAt: null,
   });
   await saveTags(connection, history.tags);
   await saveMoodEntries(connection, history.moodEntries);

@@ -30,5 +30,5 @@ export function LandscapeHeader({ seed, focus, minHeight, horizonRatio, children
 }
 
 const styles = StyleSheet.create({
-  header: { justifyContent: 'space-between', gap: 96, padding: SPACING.screen },
+  header: { justifyContent: 'space-between', gap: 80, padding: SPACING.screen },
 });

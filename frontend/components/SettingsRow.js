@@ -1,17 +1,15 @@
 import { StyleSheet, View } from 'react-native';
-import { useColors } from '../styles/theme';
 import { PALETTE, SPACING } from '../styles/tokens';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
 function SwitchIndicator({ isOn }) {
-  const colors = useColors();
   return (
     <View
       style={[
         styles.track,
-        { backgroundColor: isOn ? PALETTE.chartFill : colors.textMuted },
+        { backgroundColor: isOn ? PALETTE.chartFill : PALETTE.slate },
         isOn && styles.trackOn,
       ]}
     >

@@ -18,9 +18,10 @@ import { useReducedMotion } from './hooks/useReducedMotion';
 
 /**
  * A bottom sheet, shown while it is mounted. Android Back and a tap outside call onClose.
- * overlay is drawn over the whole window. Show one sheet at a time: iOS presents only one.
+ * footer stays visible while children scroll, and overlay is drawn over the whole window.
+ * Show one sheet at a time: iOS presents only one.
  */
-export function Sheet({ title, onClose, onShow, overlay, children }) {
+export function Sheet({ title, onClose, onShow, overlay, footer, children }) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
@@ -49,20 +50,27 @@ export function Sheet({ title, onClose, onShow, overlay, children }) {
           onPress={onClose}
           style={[styles.dismissArea, { minHeight: insets.top + SPACING.screen }]}
         />
-        <View style={[styles.sheet, { backgroundColor: colors.background }]}>
+        <View
+          style={[
+            styles.sheet,
+            {
+              backgroundColor: colors.background,
+              borderColor: colors.border,
+              paddingBottom: insets.bottom,
+            },
+          ]}
+        >
           <ScrollView
             bounces={false}
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[
-              styles.content,
-              { paddingBottom: insets.bottom + SPACING.screen },
-            ]}
+            contentContainerStyle={styles.content}
           >
             <AppText variant="title" role="heading" align="center">
               {title}
             </AppText>
             {children}
           </ScrollView>
+          {footer && <View style={styles.footer}>{footer}</View>}
         </View>
         {overlay}
       </KeyboardAvoidingView>
@@ -73,6 +81,15 @@ export function Sheet({ title, onClose, onShow, overlay, children }) {
 const styles = StyleSheet.create({
   scrim: { flex: 1, backgroundColor: PALETTE.scrim },
   dismissArea: { flexGrow: 1 },
-  sheet: { flexShrink: 1, borderTopLeftRadius: 28, borderTopRightRadius: 28, overflow: 'hidden' },
-  content: { gap: SPACING.gap, paddingHorizontal: SPACING.screen, paddingTop: 28 },
+  sheet: {
+    flexShrink: 1,
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    marginHorizontal: -1,
+    borderTopLeftRadius: 28,
+    borderTopRightRadius: 28,
+    overflow: 'hidden',
+  },
+  content: { gap: SPACING.gap, padding: SPACING.screen, paddingTop: 28 },
+  footer: { paddingHorizontal: SPACING.screen, paddingBottom: SPACING.gap },
 });

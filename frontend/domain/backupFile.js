@@ -4,7 +4,7 @@ import { UserFacingError } from './errors';
 import { MEGABYTE } from './fileSize';
 
 export const MAX_BACKUP_BYTE_COUNT = 200 * MEGABYTE;
-export const DAMAGED_BACKUP_MESSAGE =
+const DAMAGED_BACKUP_MESSAGE =
   'This backup is damaged, so it can’t be restored. Try another copy of it.';
 const TRUNCATED_BACKUP_MESSAGE =
   'This backup is incomplete: the end of the file is missing. Download or copy it again.';

@@ -3,7 +3,7 @@ import { addDays, getDayNumber, getWeekday, listDatesEndingOn } from './localDay
 
 export const DAYS_PER_WEEK = 7;
 
-export function getStartOfWeek(localDate, firstWeekday) {
+function getStartOfWeek(localDate, firstWeekday) {
   const dayIndex = (getWeekday(localDate) - firstWeekday + DAYS_PER_WEEK) % DAYS_PER_WEEK;
   return addDays(localDate, -dayIndex);
 }

@@ -8,8 +8,8 @@ import { rankTags } from './tagImpact';
 
 export const RANGE_DAY_COUNTS = [7, 30, 90];
 /** Entries in the range, and also in the one before it, for their means to be compared. */
-export const MIN_TREND_ENTRY_COUNT = 3;
-export const MIN_EMOTION_ENTRY_COUNT = 5;
+const MIN_TREND_ENTRY_COUNT = 3;
+const MIN_EMOTION_ENTRY_COUNT = 5;
 const LISTED_EMOTION_COUNT = 5;
 /** The 7-day range overlaps at most two weeks, which are too few bars to show a trend. */
 const MIN_CHARTED_WEEK_COUNT = 4;

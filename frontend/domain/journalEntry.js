@@ -12,7 +12,7 @@ import { countCharacters, formatCount } from './text';
  */
 
 export const MAX_BODY_LENGTH = 20_000;
-export const MAX_TITLE_LENGTH = 200;
+const MAX_TITLE_LENGTH = 200;
 
 /** Returns the JournalForm of a saved entry, or a blank one for null. */
 export function createJournalForm(entry) {

@@ -1,6 +1,6 @@
 import { countCharacters } from './text';
 
-export const MIN_PASSPHRASE_LENGTH = 10;
+const MIN_PASSPHRASE_LENGTH = 10;
 
 /** Returns a message for each field that is not acceptable, and null for the others. */
 export function findPassphraseErrors(passphrase, confirmation) {

@@ -7,13 +7,13 @@ import { getDayPeriod, getWeekday } from './localDay';
 import { computeMean, groupItems } from './statistics';
 
 /** Days with practice, and also days without. */
-export const MIN_PRACTICE_GROUP_DAY_COUNT = 3;
+const MIN_PRACTICE_GROUP_DAY_COUNT = 3;
 export const MIN_WEEKDAY_TOTAL_DAY_COUNT = 14;
 const MIN_WEEKDAY_GROUP_DAY_COUNT = 2;
 /** Entries in each of two periods of the day. */
 export const MIN_PERIOD_GROUP_ENTRY_COUNT = 3;
 /** A group that leads the lowest one by fewer points is not reported as the highest. */
-export const MIN_CLEAR_SCORE_DIFFERENCE = 3;
+const MIN_CLEAR_SCORE_DIFFERENCE = 3;
 
 const DAY_PERIODS = ['morning', 'afternoon', 'evening', 'night'];
 

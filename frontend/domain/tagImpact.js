@@ -6,7 +6,7 @@ const LISTED_TAG_COUNT = 3;
  * Returns each tag with at least MIN_TAG_USE_COUNT uses, with its entryCount and its impact: the
  * mean score with the tag minus the mean score without it. A tag on every entry has impact null.
  */
-export function computeTagImpacts(moodEntries, tags) {
+function computeTagImpacts(moodEntries, tags) {
   const totalsByTagId = new Map(tags.map((tag) => [tag.id, { entryCount: 0, scoreSum: 0 }]));
   let overallScoreSum = 0;
   for (const { score, tagIds } of moodEntries) {

@@ -1,20 +1,9 @@
 import { createStore } from 'zustand';
 import { findSettings, saveSettings } from '../database/settingsRepository';
+import { createDefaultSettings } from '../domain/settings';
 import { createStoreHook } from './context';
 
 export const useSettingsStore = createStoreHook('settings');
-
-function createDefaultSettings(installId) {
-  return {
-    installId,
-    onboarded: false,
-    focus: null,
-    healthSync: false,
-    reminderTime: null,
-    appLock: false,
-    lastBackupAt: null,
-  };
-}
 
 export function createSettingsStore({ database, services }) {
   return createStore((set, get) => ({

@@ -6,6 +6,7 @@ export const PALETTE = {
   mist: '#D5F7E7',
   moon: '#FBF8E6',
   chartFill: '#10B981',
+  slate: '#6B7B8F',
   flame: '#E08A1E',
   heart: '#D9466B',
   scrim: 'rgba(6, 12, 24, 0.6)',

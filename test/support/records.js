@@ -7,6 +7,7 @@ import { saveSettings } from '../../frontend/database/settingsRepository';
 import { saveTags } from '../../frontend/database/tagRepository';
 import { parseAsUtc } from '../../frontend/domain/localDay';
 import { buildMoodEntry } from '../../frontend/domain/mood';
+import { createDefaultSettings } from '../../frontend/domain/settings';
 
 function createTimeFields({ localDate = '2027-01-11', localTime = '09:00' }) {
   const createdAt = parseAsUtc(localDate, localTime);
@@ -57,13 +58,9 @@ export async function seedDatabase(
   const database = await openDatabase(connection);
   await database.write(async () => {
     await saveSettings(connection, {
-      installId: randomUUID(),
+      ...createDefaultSettings(randomUUID()),
       onboarded: true,
       focus: 'stress',
-      healthSync: false,
-      reminderTime: null,
-      appLock: false,
-      lastBackupAt: null,
       ...settings,
     });
     await saveTags(connection, tags);

@@ -35,6 +35,7 @@ export function ScoreSheet({ entry, newBadgeCodes, onDone }) {
     <Sheet
       title="Your happiness score"
       onClose={onDone}
+      footer={<Button label="Done" onPress={onDone} />}
       overlay={newBadgeCodes.length > 0 && <Confetti />}
     >
       <ScoreDial score={entry.score} mood={entry.mood} />
@@ -52,7 +53,6 @@ export function ScoreSheet({ entry, newBadgeCodes, onDone }) {
         )}
       </Card>
       <NewBadges codes={newBadgeCodes} />
-      <Button label="Done" onPress={onDone} />
     </Sheet>
   );
 }
