@@ -1,3 +1,4 @@
+import { parseChatMessageRow } from './chatRepository';
 import { parseJournalEntryRow, SELECT_JOURNAL_ENTRIES } from './journalRepository';
 import { parseMoodEntryRow, SELECT_MOOD_ENTRIES } from './moodRepository';
 import { parseSessionLogRow } from './sessionLogRepository';
@@ -12,12 +13,7 @@ const COLLECTION_QUERIES = {
           FROM favorites`,
   },
   badges: { sql: 'SELECT id, code, unlocked_at AS unlockedAt FROM badges' },
-  chatMessages: {
-    sql: `SELECT id, role, text, created_at AS createdAt, status,
-            suggested_session_ids AS suggestedSessionIds
-          FROM chat_messages`,
-    parseRow: (row) => ({ ...row, suggestedSessionIds: JSON.parse(row.suggestedSessionIds) }),
-  },
+  chatMessages: { sql: 'SELECT * FROM chat_messages', parseRow: parseChatMessageRow },
 };
 
 async function selectRecords(connection, collection, clauses, parameters) {
