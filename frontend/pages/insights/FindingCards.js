@@ -1,4 +1,5 @@
 import { memo } from 'react';
+import { DeferredContent } from './DeferredContent';
 import { MinutesCard } from './MinutesCard';
 import { MissingMoodsCard } from './MissingMoodsCard';
 import { MoodCard } from './MoodCard';
@@ -18,19 +19,21 @@ export const FindingCards = memo(function FindingCards({ insights, sessionEffect
       {hasMoods && <MoodCard insights={insights} />}
       {tags.missingEntryCount > 0 && <MissingMoodsCard insights={insights} />}
       {tags.hasResult && <TagImpactCard tags={tags} entryCount={summary.entryCount} />}
-      {sessionEffects.hasResult && <SessionEffectsCard sessionEffects={sessionEffects} />}
-      {weeks.some((week) => week.minutes > 0) && <MinutesCard weeks={weeks} />}
-      {hasMoods && <ScoreCard insights={insights} />}
-      {practice.hasResult && <PracticeCard practice={practice} />}
-      {weekdays.hasResult && (
-        <WeekdayCard weekdays={weekdays} range={range} loggedDayCount={loggedDayCount} />
-      )}
-      {dayPeriods.hasResult && <DayPeriodCard dayPeriods={dayPeriods} />}
-      {emotions.hasResult && <EmotionCard emotions={emotions} />}
-      {hasMoods && !sessionEffects.hasResult && (
-        <PendingEffectsCard mostPaired={sessionEffects.mostPaired} />
-      )}
-      {hasMoods && <PendingFindingsCard insights={insights} />}
+      <DeferredContent>
+        {sessionEffects.hasResult && <SessionEffectsCard sessionEffects={sessionEffects} />}
+        {weeks.some((week) => week.minutes > 0) && <MinutesCard weeks={weeks} />}
+        {hasMoods && <ScoreCard insights={insights} />}
+        {practice.hasResult && <PracticeCard practice={practice} />}
+        {weekdays.hasResult && (
+          <WeekdayCard weekdays={weekdays} range={range} loggedDayCount={loggedDayCount} />
+        )}
+        {dayPeriods.hasResult && <DayPeriodCard dayPeriods={dayPeriods} />}
+        {emotions.hasResult && <EmotionCard emotions={emotions} />}
+        {hasMoods && !sessionEffects.hasResult && (
+          <PendingEffectsCard mostPaired={sessionEffects.mostPaired} />
+        )}
+        {hasMoods && <PendingFindingsCard insights={insights} />}
+      </DeferredContent>
     </>
   );
 });

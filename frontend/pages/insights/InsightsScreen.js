@@ -10,6 +10,7 @@ import { useInsightsStore } from '../../stores/insightsStore';
 import { SPACING } from '../../styles/tokens';
 import { BadgesCard } from './BadgesCard';
 import { CalendarCard } from './CalendarCard';
+import { DeferredContent } from './DeferredContent';
 import { FindingCards } from './FindingCards';
 
 const RANGE_OPTIONS = RANGE_DAY_COUNTS.map((value) => ({ value, label: `${value} days` }));
@@ -26,10 +27,12 @@ export function InsightsScreen() {
     return (
       <>
         <FindingCards insights={insights} sessionEffects={sessionEffects} />
-        {calendar.firstMonth && (
-          <CalendarCard calendar={calendar} todayDate={endDate} firstWeekday={firstWeekday} />
-        )}
-        <BadgesCard badges={badges} />
+        <DeferredContent>
+          {calendar.firstMonth && (
+            <CalendarCard calendar={calendar} todayDate={endDate} firstWeekday={firstWeekday} />
+          )}
+          <BadgesCard badges={badges} />
+        </DeferredContent>
       </>
     );
   }
