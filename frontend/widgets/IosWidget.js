@@ -32,7 +32,8 @@ import {
  */
 export function IosWidget(content, environment) {
   'widget';
-  if (!content.themes) return <Rectangle modifiers={[containerBackground('#00000000', 'widget')]} />;
+  if (!content.themes)
+    return <Rectangle modifiers={[containerBackground('#00000000', 'widget')]} />;
 
   const theme = environment.colorScheme === 'dark' ? content.themes.dark : content.themes.light;
   const isSmall = environment.widgetFamily === 'systemSmall';
