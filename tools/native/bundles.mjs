@@ -2,6 +2,9 @@ import assert from 'node:assert/strict';
 import fs from 'node:fs';
 import path from 'node:path';
 
+/** The Hermes compiler has no build for Linux on Arm, where the bundles stay JavaScript. */
+export const HAS_HERMES_COMPILER = !(process.platform === 'linux' && process.arch === 'arm64');
+
 const HERMES_MAGIC_NUMBER = 0x1f1903c103bc1fc6n;
 const DEVELOPMENT_SOURCE_PATTERN = /^\/(dev|test|tools)\//;
 /** Sources that load a native module of one platform, and would crash or be dead on the other. */
@@ -45,11 +48,13 @@ function checkSources(sources, platform) {
 
 export function checkBundle(exportDirectory, platform) {
   const { bundlePath } = listExportedFiles(exportDirectory, platform);
-  assert.equal(
-    fs.readFileSync(bundlePath).readBigUInt64LE(),
-    HERMES_MAGIC_NUMBER,
-    `The ${platform} bundle is not Hermes bytecode`,
-  );
+  if (HAS_HERMES_COMPILER) {
+    assert.equal(
+      fs.readFileSync(bundlePath).readBigUInt64LE(),
+      HERMES_MAGIC_NUMBER,
+      `The ${platform} bundle is not Hermes bytecode`,
+    );
+  }
   checkSources(readJson(`${bundlePath}.map`).sources, platform);
 }
 

@@ -6,7 +6,7 @@ import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
 import { checkAndroidProject } from './androidProject.mjs';
-import { checkBundle, measureExport } from './bundles.mjs';
+import { checkBundle, HAS_HERMES_COMPILER, measureExport } from './bundles.mjs';
 import { runExpo } from './expoCli.mjs';
 import { checkIosProject } from './iosProject.mjs';
 
@@ -39,7 +39,14 @@ try {
   checkIosProject(appDirectory);
   await checkAndroidProject(appDirectory);
 
-  runExpo(appDirectory, ['export', '--source-maps', '--output-dir', exportDirectory]);
+  const bytecodeOptions = HAS_HERMES_COMPILER ? [] : ['--no-bytecode'];
+  runExpo(appDirectory, [
+    'export',
+    ...bytecodeOptions,
+    '--source-maps',
+    '--output-dir',
+    exportDirectory,
+  ]);
   for (const platform of PLATFORMS) {
     checkBundle(exportDirectory, platform);
     console.log(measureExport(exportDirectory, platform));
