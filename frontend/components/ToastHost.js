@@ -5,8 +5,13 @@ import { useColors } from '../styles/theme';
 import { CARD_RADIUS, SPACING } from '../styles/tokens';
 import { AppText } from './AppText';
 
+const BASE_DURATION_MS = 1200;
+const DURATION_PER_CHARACTER_MS = 55;
+
 export function showToast(message) {
-  Toast.show({ type: 'message', text1: message });
+  // A toast covers the header's controls, so it stays only as long as reading it takes.
+  const visibilityTime = BASE_DURATION_MS + message.length * DURATION_PER_CHARACTER_MS;
+  Toast.show({ type: 'message', text1: message, visibilityTime });
   AccessibilityInfo.announceForAccessibility(message);
 }
 

@@ -7,6 +7,8 @@ import {
   setAppState,
   typeText,
 } from '../support/app';
+import { playAudio } from '../support/playback';
+import { readTable } from '../support/records';
 import { createTestServices } from '../support/services';
 
 const INCLUDE_HIDDEN = { includeHiddenElements: true };
@@ -86,6 +88,16 @@ test('typed text is still there after unlocking', async () => {
   await relockApp(services);
   await unlockApp(services);
   expect(screen.getByLabelText('Note')).toHaveDisplayValue('Half a thought');
+});
+
+test('a playing session continues under the lock', async () => {
+  const services = await launchWithLock();
+  await pressControl('Reset');
+  await relockApp(services);
+  await playAudio(services, 300);
+  expect(await readTable(services.connection, 'session_logs')).toMatchObject([
+    { listened_sec: 300 },
+  ]);
 });
 
 test('removing the device passcode does not lock the user out', async () => {

@@ -230,3 +230,10 @@ test('a keystroke in a long entry renders only the field and its counter', async
     screen.getByText('20,000 / 20,000'),
   ]);
 });
+
+test('saving an entry with a new mood shows its happiness score', async () => {
+  await startEntry('A good day.');
+  await pressControl('Good', 'radio');
+  await pressControl('Save');
+  expect(screen.getByText('Entry saved · Happiness score 60')).toBeOnTheScreen();
+});
