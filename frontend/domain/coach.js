@@ -1,4 +1,4 @@
-import { countCharacters } from './text';
+import { countExcessCharacters } from './text';
 
 export const MAX_MESSAGE_LENGTH = 2000;
 export const HISTORY_MESSAGE_COUNT = 10;
@@ -17,12 +17,12 @@ export class CoachLimitError extends Error {
 }
 
 /** Counts the characters beyond MAX_MESSAGE_LENGTH. Surrounding whitespace is not sent. */
-export function countExcessCharacters(text) {
-  return Math.max(0, countCharacters(text.trim()) - MAX_MESSAGE_LENGTH);
+export function countMessageExcess(text) {
+  return countExcessCharacters(text.trim(), MAX_MESSAGE_LENGTH);
 }
 
 export function isSendable(text) {
-  return text.trim() !== '' && countExcessCharacters(text) === 0;
+  return text.trim() !== '' && countMessageExcess(text) === 0;
 }
 
 /** Lists every field by name, so that nothing added to a record can reach the relay unnoticed. */

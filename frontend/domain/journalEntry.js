@@ -1,7 +1,7 @@
 import { getNextUpdatedAt } from './entryVersion';
 import { UserFacingError } from './errors';
 import { buildMoodEntry } from './mood';
-import { countCharacters, formatCount } from './text';
+import { countExcessCharacters, formatCount } from './text';
 
 /**
  * The editor's input. At most one of moodEntryId (an existing mood entry) and newMood (1 to 5, for
@@ -38,10 +38,6 @@ export function hasUnsavedChanges(form, savedEntry) {
     !haveSameItems(form.tagIds, savedForm.tagIds) ||
     (savedEntry !== null && form.promptId !== savedForm.promptId)
   );
-}
-
-function countExcessCharacters(text, maxLength) {
-  return text.length <= maxLength ? 0 : Math.max(0, countCharacters(text) - maxLength);
 }
 
 /** Says which field is too long and by how much. Returns null if both fit. */

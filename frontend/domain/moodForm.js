@@ -2,7 +2,7 @@ import { getNextUpdatedAt } from './entryVersion';
 import { UserFacingError } from './errors';
 import { createMoment, resolveInstant } from './localDay';
 import { buildMoodEntry, MAX_GRATITUDE_COUNT, MAX_GRATITUDE_LENGTH, MAX_NOTE_LENGTH } from './mood';
-import { countCharacters, formatCount } from './text';
+import { countExcessCharacters, formatCount } from './text';
 
 /** The editable fields of an entry. A null localDate and localTime mean the time of saving. */
 export function createMoodForm({
@@ -30,7 +30,7 @@ export function createMoodForm({
 }
 
 function describeExcess(text, maxLength) {
-  const excessCount = countCharacters(text) - maxLength;
+  const excessCount = countExcessCharacters(text, maxLength);
   return excessCount > 0 ? `${formatCount(excessCount, 'character')} over the limit` : null;
 }
 

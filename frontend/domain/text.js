@@ -25,6 +25,11 @@ export function countCharacters(text) {
   return text.length - surrogatePairCount;
 }
 
+/** Returns 0 for text within maxLength, which needs no scan if its UTF-16 length already fits. */
+export function countExcessCharacters(text, maxLength) {
+  return text.length <= maxLength ? 0 : Math.max(0, countCharacters(text) - maxLength);
+}
+
 export function formatCount(count, singular, plural = `${singular}s`) {
   return `${count.toLocaleString()} ${count === 1 ? singular : plural}`;
 }

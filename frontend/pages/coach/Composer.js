@@ -3,7 +3,7 @@ import { StyleSheet, TextInput, View } from 'react-native';
 import { ErrorText } from '../../components/ErrorText';
 import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
-import { countExcessCharacters, isSendable } from '../../domain/coach';
+import { countMessageExcess, isSendable } from '../../domain/coach';
 import { describeError } from '../../domain/errors';
 import { formatCount } from '../../domain/text';
 import { useCoachStore } from '../../stores/coachStore';
@@ -13,7 +13,7 @@ import { MIN_TARGET_SIZE, PALETTE, SPACING, TYPOGRAPHY } from '../../styles/toke
 const INPUT_LABEL = 'Message your coach';
 
 function describeProblem(draft, saveError) {
-  const excessCount = countExcessCharacters(draft);
+  const excessCount = countMessageExcess(draft);
   if (excessCount > 0) {
     return `That’s ${formatCount(excessCount, 'character')} too long. Shorten it to send.`;
   }

@@ -3,7 +3,7 @@ import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
-import { countExcessCharacters, MAX_MESSAGE_LENGTH } from '../../domain/coach';
+import { countMessageExcess, MAX_MESSAGE_LENGTH } from '../../domain/coach';
 import { detectCrisis } from '../../domain/crisis';
 import { useCoachStore } from '../../stores/coachStore';
 import { useColors } from '../../styles/theme';
@@ -43,9 +43,10 @@ export function CrisisNotice({ isNew }) {
 /** Covers a draft that cannot reach the thread: it is too long, or storing it failed. */
 export function UnsentCrisisNotice() {
   const blockedDraft = useCoachStore(({ draft, saveError }) =>
-    saveError || countExcessCharacters(draft) > 0 ? draft.slice(0, MAX_SCANNED_DRAFT_LENGTH) : '',
+    saveError || countMessageExcess(draft) > 0 ? draft.slice(0, MAX_SCANNED_DRAFT_LENGTH) : '',
   );
-  const isCrisis = useMemo(() => detectCrisis(blockedDraft), [blockedDraft]);
+  // The first detectCrisis call compiles every pattern, which an empty draft does not need.
+  const isCrisis = useMemo(() => blockedDraft !== '' && detectCrisis(blockedDraft), [blockedDraft]);
   return isCrisis ? <CrisisNotice isNew /> : null;
 }
 
