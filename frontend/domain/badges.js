@@ -55,7 +55,6 @@ export function getBadge(code) {
   return BADGES.find((badge) => badge.code === code);
 }
 
-/** progress may hold any subset of the metrics. */
 export function findNewBadgeCodes(progress, unlockedCodes) {
   return BADGES.filter(
     ({ code, metric, target }) => progress[metric] >= target && !unlockedCodes.includes(code),

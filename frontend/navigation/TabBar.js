@@ -20,12 +20,6 @@ export function TabBar({ state, navigation, insets }) {
     paddingBottom: Math.max(insets.bottom - 8, 0),
   };
 
-  function selectTab(route) {
-    // useScrollToTop listens for tabPress.
-    navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-    navigation.navigate(route.name);
-  }
-
   return (
     <View role="tablist" style={[styles.bar, barStyle]}>
       {state.routes.map((route, index) => {
@@ -37,7 +31,7 @@ export function TabBar({ state, navigation, insets }) {
             role="tab"
             label={route.name}
             aria-selected={isSelected}
-            onPress={() => selectTab(route)}
+            onPress={() => navigation.navigate(route.name)}
             style={styles.tab}
           >
             <View

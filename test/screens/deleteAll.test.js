@@ -6,6 +6,7 @@ import {
   createSessionLog,
   createTag,
   failStatements,
+  readAllTables,
   readTable,
 } from '../support/records';
 import { createTestServices } from '../support/services';
@@ -39,17 +40,10 @@ async function confirmDeletionTwice() {
   await pressControl('Delete everything');
 }
 
-async function listAllRows(connection) {
-  const tables = await connection.getAllAsync(
-    "SELECT name FROM sqlite_schema WHERE type = 'table'",
-  );
-  return (await Promise.all(tables.map(({ name }) => readTable(connection, name)))).flat();
-}
-
 test('acceptance check 12: after two confirmations all records are gone and onboarding shows', async () => {
   const { connection } = await openProfileWithData();
   await confirmDeletionTwice();
-  expect(await listAllRows(connection)).toEqual([]);
+  expect((await readAllTables(connection)).flat()).toEqual([]);
   expect(screen.getByText('What would help most?')).toBeOnTheScreen();
 });
 

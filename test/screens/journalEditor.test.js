@@ -2,7 +2,13 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { PROMPTS } from '../../frontend/content/catalog';
 import { advanceTimers, pressControl, typeText } from '../support/app';
 import { listRowLabels, openJournal, startEntry } from '../support/journal';
-import { createJournalEntry, createMoodEntry, createTag, readTable } from '../support/records';
+import {
+  createJournalEntry,
+  createMoodEntry,
+  createTag,
+  readAllTables,
+  readTable,
+} from '../support/records';
 
 function createEntries(entryCount) {
   return Array.from({ length: entryCount }, () => createJournalEntry());
@@ -19,13 +25,6 @@ function openSavedPair({ tags = [] } = {}) {
   const tagIds = tags.map((tag) => tag.id);
   const moodEntry = createMoodEntry({ mood: 4, localDate: '2027-01-05', tagIds });
   return openSavedEntry({ moodEntryId: moodEntry.id, tagIds }, { tags, moodEntries: [moodEntry] });
-}
-
-async function readAllTables(connection) {
-  const tables = await connection.getAllAsync(
-    "SELECT name FROM sqlite_schema WHERE type = 'table'",
-  );
-  return Promise.all(tables.map(({ name }) => readTable(connection, name)));
 }
 
 test('a saved entry appears in the timeline with its title, mood and tag', async () => {

@@ -75,6 +75,13 @@ export function readTable(connection, table) {
   return connection.getAllAsync(`SELECT * FROM ${table}`);
 }
 
+export async function readAllTables(connection) {
+  const tables = await connection.getAllAsync(
+    "SELECT name FROM sqlite_schema WHERE type = 'table'",
+  );
+  return Promise.all(tables.map(({ name }) => readTable(connection, name)));
+}
+
 /** Makes every statement that matches sqlPattern fail, until the returned function is called. */
 export function failStatements(connection, sqlPattern) {
   connection.onStatement = (sql) => {

@@ -18,7 +18,7 @@ import { SessionDial } from './SessionDial';
 import { getTranscriptTitle } from './Transcript';
 import { VoiceLevelSlider } from './VoiceLevelSlider';
 
-const DROWSY_KINDS = ['hypnosis', 'subliminal'];
+const KINDS_WITH_DRIVING_NOTICE = ['hypnosis', 'subliminal'];
 // The height that the title, caption and controls need at the default text size.
 const LAKE_HEIGHTS = { meditation: 305, timer: 305, hypnosis: 325, subliminal: 385 };
 const MIN_SKY_HEIGHT = 196;
@@ -92,7 +92,7 @@ export function SessionPlayer({ session, onOpenTranscript }) {
             >
               {session.title}
             </AppText>
-            {DROWSY_KINDS.includes(session.kind) && (
+            {KINDS_WITH_DRIVING_NOTICE.includes(session.kind) && (
               <AppText variant="footnoteStrong" color={PALETTE.white} align="center">
                 Don’t listen while driving or using machinery.
               </AppText>
